@@ -1,0 +1,24 @@
+import { BUILT_IN_CATEGORIES, type Category } from '@lookabout/domain';
+import type { QueryExecutor } from '../core/database';
+import { categories } from '../models/category';
+import type { ContentChange } from './content-transaction';
+
+export function listCategories(executor: QueryExecutor): Promise<Category[]> {
+  return executor.select().from(categories).orderBy(categories.sortOrder, categories.id);
+}
+
+/** Inserts the built-in top-level categories, and the built-in ones among `categoryIds`, where missing. */
+export async function ensureBuiltInCategories(
+  { transaction, raiseVersion }: ContentChange,
+  categoryIds: string[],
+): Promise<void> {
+  const requiredIds = new Set(categoryIds);
+  const insertedRows = await transaction
+    .insert(categories)
+    .values(
+      BUILT_IN_CATEGORIES.filter(({ id, parentId }) => parentId === null || requiredIds.has(id)),
+    )
+    .onConflictDoNothing()
+    .returning({ id: categories.id });
+  if (insertedRows.length > 0) raiseVersion();
+}
