@@ -30,3 +30,19 @@ export interface OsmExtract {
   ways: Map<number, OsmWay>;
   relations: Map<number, OsmRelation>;
 }
+
+export function createExtract(): OsmExtract {
+  return { nodes: new Map(), ways: new Map(), relations: new Map() };
+}
+
+/** Overpass repeats an element without its tags where another refers to it; the tags are kept. */
+export function addElement(extract: OsmExtract, element: OsmElement): void {
+  const elements: Map<number, OsmElement> = extract[`${element.type}s`];
+  if (elements.has(element.id) && Object.keys(element.tags).length === 0) return;
+  elements.set(element.id, element);
+}
+
+/** Returns, for example, "way/254154168". */
+export function getOsmId({ type, id }: Pick<OsmElement, 'type' | 'id'>): string {
+  return `${type}/${id}`;
+}
