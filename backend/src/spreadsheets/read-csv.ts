@@ -1,0 +1,55 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { InvalidInputError } from '../core/errors';
+import { unescapeFormula } from './formula-escape';
+import { assertFileSize, assertRowCount } from './limits';
+import {
+  countKnownHeaders,
+  createTable,
+  findHighestScoring,
+  HEADER_SEARCH_ROW_COUNT,
+  type HeaderPredicate,
+  type Table,
+  type TableRow,
+} from './table';
+
+/** The empty string selects Papa Parse's own guess, which title rows and decimal commas mislead. */
+const DELIMITERS = ['', ',', ';', '\t', '|'];
+const DELIMITER_SAMPLE_LENGTH = 20_000;
+
+function detectDelimiter(text: string, isKnownHeader: HeaderPredicate): string {
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+  return findHighestScoring(DELIMITERS, (delimiter) => {
+    const { data } = Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy' });
+    const rows = data.map((cells, index) => ({ rowNumber: index + 1, cells }));
+    return countKnownHeaders(rows, isKnownHeader);
+  });
+}
+
+function parseRows(text: string, delimiter: string): TableRow[] {
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step: ({ data, errors }) => {
+      rowNumber += 1;
+      if (errors.some((error) => error.type === 'Quotes')) {
+        throw new InvalidInputError(
+          `Row ${rowNumber} has a quotation mark (") without its partner. Correct it, or save the file again from a spreadsheet program.`,
+        );
+      }
+      const cells = data.map((cell) => unescapeFormula(cell.trim()));
+      if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+      assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
+    },
+  });
+  return rows;
+}
+
+/** The header is the row in which `isKnownHeader` accepts the most cells. */
+export function readCsv(bytes: Buffer, isKnownHeader: HeaderPredicate): Table {
+  assertFileSize(bytes.length);
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
+  return createTable(parseRows(text, detectDelimiter(text, isKnownHeader)), isKnownHeader);
+}
