@@ -3,18 +3,38 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const COLUMN_CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: Pool };
 
 /** The database or one of its transactions. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
-export function connectDatabase(databaseUrl: string): Database {
+function createPool(databaseUrl: string): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
-  // The pool replaces a broken idle connection; without a listener its error would end the process.
-  pool.on('error', () => undefined);
-  return drizzle({ client: pool, casing: 'snake_case' });
+  // A broken connection fails its query and is replaced. An unhandled error event would end the process.
+  const ignoreError = (): void => undefined;
+  return pool.on('error', ignoreError).on('connect', (client) => client.on('error', ignoreError));
+}
+
+export function connectDatabase(databaseUrl: string): Database {
+  const pool = createPool(databaseUrl);
+  const database = drizzle({ client: pool, casing: COLUMN_CASING });
+
+  // Drizzle does not release a connection whose BEGIN fails, so outages would exhaust the pool.
+  database.transaction = async (run, options) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: COLUMN_CASING }).transaction(run, options);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }

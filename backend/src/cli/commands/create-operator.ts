@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const createOperatorCommand = new Command('create-operator');

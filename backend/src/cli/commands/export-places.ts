@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const exportPlacesCommand = new Command('export-places');

@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const importImagesCommand = new Command('import-images');

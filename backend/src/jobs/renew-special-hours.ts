@@ -1,0 +1,3 @@
+import type { JobHandler } from './job-handler';
+
+export const renewSpecialHoursJob: JobHandler = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { Router } from '../api/router';
+
+export const webRouter: Router = () => undefined;
