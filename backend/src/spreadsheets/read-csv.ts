@@ -1,7 +1,6 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { InvalidInputError } from '../core/errors';
+import { decodeText } from './decode-text';
 import { unescapeFormula } from './formula-escape';
 import { assertFileSize, assertRowCount } from './limits';
 import {
@@ -50,6 +49,6 @@ function parseRows(text: string, delimiter: string): TableRow[] {
 /** The header is the row in which `isKnownHeader` accepts the most cells. */
 export function readCsv(bytes: Buffer, isKnownHeader: HeaderPredicate): Table {
   assertFileSize(bytes.length);
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   return createTable(parseRows(text, detectDelimiter(text, isKnownHeader)), isKnownHeader);
 }

@@ -16,6 +16,8 @@ export interface Table {
   headers: string[];
   /** The non-empty rows below the header. */
   rows: TableRow[];
+  /** Set when the table is one of several in a workbook. */
+  sheetName?: string;
 }
 
 export type HeaderPredicate = (cell: string) => boolean;
@@ -43,7 +45,7 @@ function findHeaderRow(rows: TableRow[], isKnownHeader: HeaderPredicate): TableR
   return rows[widths.findIndex((width) => width > Math.max(...widths) / 2)];
 }
 
-function createUniqueHeaders(cells: string[]): string[] {
+export function createUniqueHeaders(cells: string[]): string[] {
   return cells.map((cell, index) => {
     if (cell === '') return `Column ${index + 1}`;
     return cells.indexOf(cell) === index ? cell : `${cell} (column ${index + 1})`;

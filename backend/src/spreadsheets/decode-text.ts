@@ -1,0 +1,16 @@
+import { MAX_IMPORT_BYTE_SIZE } from '@lookabout/domain';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import { InvalidInputError } from '../core/errors';
+
+/** With a second single-byte encoding, a list with few accents would be detected as the wrong one. */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+
+export function decodeText(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: MAX_IMPORT_BYTE_SIZE,
+  });
+  if (!encoding) throw new InvalidInputError('The file cannot be read as text. Save it as UTF-8.');
+  return iconv.decode(bytes, encoding);
+}
