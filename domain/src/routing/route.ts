@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Coordinate, latitudeSchema, longitudeSchema } from '../schemas/content';
 
-export const maneuverSchema = z.enum([
+const maneuverSchema = z.enum([
   'depart',
   'continue',
   'slight-left',
@@ -11,6 +11,8 @@ export const maneuverSchema = z.enum([
   'right',
   'sharp-right',
   'steps',
+  'steps-left',
+  'steps-right',
   'arrive',
 ]);
 export type Maneuver = z.infer<typeof maneuverSchema>;

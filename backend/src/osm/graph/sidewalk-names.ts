@@ -1,0 +1,43 @@
+import {
+  computeAngleDifference,
+  computePlaneBearingDeg,
+  findNearbyPolylines,
+  interpolatePoint,
+  type Polyline,
+} from '@lookabout/domain';
+import type { Edge } from './edges';
+import { packPolylines } from './pack-polylines';
+
+const MAX_STREET_DISTANCE_M = 20;
+const MAX_DEVIATION_DEG = 30;
+
+function getSegment(polyline: Polyline, segmentIndex: number): Polyline {
+  return polyline.slice(segmentIndex, segmentIndex + 2);
+}
+
+function areParallel(firstSegment: Polyline, secondSegment: Polyline): boolean {
+  const [firstDeg, secondDeg] = [firstSegment, secondSegment].map(([from, to]) =>
+    computePlaneBearingDeg(from, to),
+  );
+  const angleDeg = Math.abs(computeAngleDifference(firstDeg, secondDeg));
+  return Math.min(angleDeg, 180 - angleDeg) <= MAX_DEVIATION_DEG;
+}
+
+/** Names each separately mapped sidewalk after the street that it runs along. */
+export function nameSidewalks(edges: Edge[]): Edge[] {
+  const streets = edges.filter(({ name }) => name !== '');
+  const streetLines = packPolylines(streets.map(({ polyline }) => polyline));
+
+  const findStreetName = ({ polyline }: Edge): string => {
+    const segment = getSegment(polyline, Math.floor(polyline.length / 2) - 1);
+    const midpoint = interpolatePoint(segment[0], segment[1], 0.5);
+    const street = findNearbyPolylines(streetLines, midpoint, MAX_STREET_DISTANCE_M).find(
+      ({ index, projection }) =>
+        areParallel(segment, getSegment(streets[index].polyline, projection.segmentIndex)),
+    );
+    return street ? streets[street.index].name : '';
+  };
+  return edges.map((edge) =>
+    edge.isSidewalk && edge.name === '' ? { ...edge, name: findStreetName(edge) } : edge,
+  );
+}

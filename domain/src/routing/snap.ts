@@ -1,0 +1,61 @@
+import type { PlanePoint } from './plane';
+import { computePolylineLengthM, type PolylineProjection } from './polyline';
+import {
+  crossesAnyPolyline,
+  findNearbyPolylines,
+  getPolyline,
+  type NearbyPolyline,
+} from './polyline-set';
+import type { SearchOptions } from './search-network';
+import { EDGE_FLAGS, hasEdgeFlag, type WalkingGraph } from './walking-graph';
+
+/** Most positions are beside a way, so the radius grows only when it has to. */
+const SEARCH_RADII_M = [25, 80, 300];
+/** Farther from its centre line, a position is beside a bridge and not on it. */
+const MAX_BRIDGE_DISTANCE_M = 20;
+
+/** The point at which a position joins the network. */
+export interface Snap extends PolylineProjection {
+  edge: number;
+  /** From the start of the edge's polyline to `point`. */
+  offsetM: number;
+}
+
+function isReachable(graph: WalkingGraph, position: PlanePoint, nearby: NearbyPolyline): boolean {
+  const { index: edge, projection } = nearby;
+  if (hasEdgeFlag(graph, edge, EDGE_FLAGS.tunnel)) return false;
+  if (hasEdgeFlag(graph, edge, EDGE_FLAGS.bridge) && projection.distanceM > MAX_BRIDGE_DISTANCE_M) {
+    return false;
+  }
+  return !crossesAnyPolyline(graph.obstacles, position, projection.point);
+}
+
+function createSnap(graph: WalkingGraph, { index: edge, projection }: NearbyPolyline): Snap {
+  const precedingPoints = getPolyline(graph.edgeLines, edge).slice(0, projection.segmentIndex + 1);
+  const offsetM = computePolylineLengthM([...precedingPoints, projection.point]);
+  return { ...projection, edge, offsetM: Math.min(offsetM, graph.edgeLengthsM[edge]) };
+}
+
+/** Finds the nearest edge without `excludedFlags` that one can walk straight to from `position`. */
+export function snapToNetwork(
+  graph: WalkingGraph,
+  position: PlanePoint,
+  excludedFlags = 0,
+): Snap | null {
+  for (const radiusM of SEARCH_RADII_M) {
+    const nearest = findNearbyPolylines(graph.edgeLines, position, radiusM).find(
+      (nearby) =>
+        !hasEdgeFlag(graph, nearby.index, excludedFlags) && isReachable(graph, position, nearby),
+    );
+    if (nearest) return createSnap(graph, nearest);
+  }
+  return null;
+}
+
+/** The two arcs that lead away from `snap`, each with the distance to its end. */
+export function getSnapExits(graph: WalkingGraph, snap: Snap): SearchOptions['sources'] {
+  return [
+    { arc: 2 * snap.edge, distanceM: graph.edgeLengthsM[snap.edge] - snap.offsetM },
+    { arc: 2 * snap.edge + 1, distanceM: snap.offsetM },
+  ];
+}
