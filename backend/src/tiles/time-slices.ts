@@ -1,0 +1,17 @@
+import { setImmediate } from 'node:timers/promises';
+
+const TIME_SLICE_MS = 10;
+
+/** Calls `visit` for each of `items`, and yields to the event loop after each time slice. */
+export async function forEachInTimeSlices<Item>(
+  items: Iterable<Item>,
+  visit: (item: Item) => void,
+): Promise<void> {
+  let deadlineMs = performance.now() + TIME_SLICE_MS;
+  for (const item of items) {
+    visit(item);
+    if (performance.now() < deadlineMs) continue;
+    await setImmediate();
+    deadlineMs = performance.now() + TIME_SLICE_MS;
+  }
+}
