@@ -1,16 +1,21 @@
 import type { Place } from '../schemas/content';
 import { normalizeSearchText, splitSearchWords } from './normalize-search-text';
 
-export type SearchablePlace = Pick<
+export interface SearchablePlace extends Pick<
   Place,
-  'name' | 'street' | 'postcode' | 'city' | 'categoryId' | 'keywords'
->;
+  'street' | 'postcode' | 'city' | 'categoryId' | 'keywords'
+> {
+  /** The name, or the category's name for an unnamed place. */
+  title: string;
+}
 
+/** The normalized texts of `place`. */
 export interface SearchEntry<Item> {
   place: Item;
-  /** Normalized name and address. */
+  title: string;
+  /** Title and address. */
   primaryText: string;
-  /** `primaryText` followed by the normalized category names and keywords. */
+  /** Title, address, category names and keywords. */
   fullText: string;
 }
 
@@ -19,13 +24,7 @@ export type SearchScope = 'primaryText' | 'fullText';
 
 const WORD_JOINERS = /[-.&+/]/g;
 
-/** Repeats `name` without its inner punctuation, so that "hm" finds "H&M" as "h&m" does. */
-function appendJoinedWords(name: string): string {
-  const joinedName = name.replace(WORD_JOINERS, '');
-  return joinedName === name ? name : `${name} ${joinedName}`;
-}
-
-/** `getCategoryText` returns the names under which a category is found. */
+/** Returns entries sorted by title. `getCategoryText` gives the names under which a category is found. */
 export function buildSearchIndex<Item extends SearchablePlace>(
   places: Item[],
   getCategoryText: (categoryId: string) => string,
@@ -41,20 +40,21 @@ export function buildSearchIndex<Item extends SearchablePlace>(
     return normalizedText;
   };
 
-  return places.map((place) => {
-    const primaryText = [
-      normalizeOnce(appendJoinedWords(place.name)),
-      normalizeOnce(place.street),
-      normalizeOnce(place.postcode),
-      normalizeOnce(place.city),
-    ].join(' ');
-    const fullText = [
+  const entries = places.map((place) => {
+    const title = normalizeOnce(place.title);
+    // Without its inner punctuation, "H&M" is found by "hm" too.
+    const joinedTitle = normalizeOnce(place.title.replace(WORD_JOINERS, ''));
+    const address = `${normalizeOnce(place.street)} ${normalizeOnce(place.postcode)} ${normalizeOnce(place.city)}`;
+    const primaryText = `${title} ${joinedTitle} ${address}`;
+    const keywords = place.keywords.map(normalizeOnce).join(' ');
+    return {
+      place,
+      title,
       primaryText,
-      normalizeOnce(getCategoryText(place.categoryId)),
-      ...place.keywords.map(normalizeOnce),
-    ].join(' ');
-    return { place, primaryText, fullText };
+      fullText: `${primaryText} ${normalizeOnce(getCategoryText(place.categoryId))} ${keywords}`,
+    };
   });
+  return entries.sort((a, b) => (a.title < b.title ? -1 : Number(a.title > b.title)));
 }
 
 /** Returns the places that contain every word of `query`, in index order. */

@@ -1,0 +1,3 @@
+export interface ClockAdapter {
+  getTimeMs: () => number;
+}

@@ -1,0 +1,3 @@
+import type { ClockAdapter } from '../clock';
+
+export const deviceClock: ClockAdapter = { getTimeMs: () => Date.now() };

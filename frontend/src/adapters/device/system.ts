@@ -1,0 +1,25 @@
+import { setStringAsync } from 'expo-clipboard';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings, openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { Share } from 'react-native';
+import { logRejection } from '@/services/logger';
+import type { SystemAdapter } from '../system';
+
+export const deviceSystem: SystemAdapter = {
+  async openUrl(url) {
+    await openURL(url);
+  },
+  openSettings,
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+  playHaptic: () => logRejection('playHaptic', impactAsync(ImpactFeedbackStyle.Light)),
+  setKeepAwake: (isEnabled) =>
+    logRejection('setKeepAwake', isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+  getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+};

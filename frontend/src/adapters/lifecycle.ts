@@ -1,0 +1,5 @@
+import type { Unsubscribe } from './subscription';
+
+export interface LifecycleAdapter {
+  watchForeground: (onChange: (isForeground: boolean) => void) => Unsubscribe;
+}

@@ -1,0 +1,11 @@
+export interface SystemAdapter {
+  /** Rejects when no installed app handles `url`. */
+  openUrl: (url: string) => Promise<void>;
+  openSettings: () => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  copyText: (text: string) => Promise<void>;
+  playHaptic: () => void;
+  setKeepAwake: (isEnabled: boolean) => void;
+  /** ISO 639 codes, the most preferred first. */
+  getLanguageCodes: () => string[];
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  createOutlineStyle,
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  SPACING,
+} from '@/constants/theme';
+import { createStylesHook } from '@/hooks/create-styles-hook';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const CHIP_HEIGHT = 38;
+
+interface ChipProps {
+  label: string;
+  icon?: ReactNode;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        {icon}
+        <AppText
+          variant="smallStrong"
+          color={isSelected ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    ...createOutlineStyle(colors),
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: CHIP_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md - 2,
+  },
+  selectedChip: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,5 @@
+import { create } from 'zustand';
+import type { Content } from './types';
+
+/** The content of SQLite, held in memory so that no keystroke or frame needs a query. */
+export const useContent = create<Content>()(() => ({ town: null, categories: [], places: [] }));

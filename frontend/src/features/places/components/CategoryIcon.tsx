@@ -1,0 +1,42 @@
+import { CATEGORY_ICON_COLOR, FALLBACK_CATEGORY_ICON, type CategoryNode } from '@lookabout/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import { Icon, isIconName } from '@/components/Icon';
+import { SHAPE } from '@/constants/theme';
+
+const GLYPH_SCALE = 0.68;
+
+type CategoryLook = Pick<CategoryNode, 'icon' | 'color'>;
+
+interface CategoryGlyphProps {
+  category: CategoryLook;
+  size: number;
+  style?: StyleProp<TextStyle>;
+}
+
+export function CategoryGlyph({ category, size, style }: CategoryGlyphProps): ReactElement {
+  const name = isIconName(category.icon) ? category.icon : FALLBACK_CATEGORY_ICON;
+  return <Icon name={name} size={size} style={[styles.glyph, style]} />;
+}
+
+interface CategoryIconProps {
+  category: CategoryLook;
+  size: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The category's glyph on a square of its colour. */
+export function CategoryIcon({ category, size, style }: CategoryIconProps): ReactElement {
+  return (
+    <View
+      style={[styles.square, { width: size, height: size, backgroundColor: category.color }, style]}
+    >
+      <CategoryGlyph category={category} size={Math.round(size * GLYPH_SCALE)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: { color: CATEGORY_ICON_COLOR },
+  square: { alignItems: 'center', justifyContent: 'center', borderRadius: SHAPE.radius },
+});

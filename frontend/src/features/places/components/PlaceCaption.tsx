@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { useDistanceLabel } from '../hooks/use-distance-label';
+import type { CatalogPlace } from '../types';
+
+/** "Category · distance", or the category alone without a position. */
+export function PlaceCaption({ place }: { place: CatalogPlace }): ReactElement {
+  const distanceLabel = useDistanceLabel(place);
+  return (
+    <AppText variant="small" color="textSecondary" style={styles.caption}>
+      {place.category.name}
+      {distanceLabel !== null && (
+        <>
+          {' · '}
+          <AppText variant="smallStrong" color="primary">
+            {distanceLabel}
+          </AppText>
+        </>
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { flexShrink: 1 } });

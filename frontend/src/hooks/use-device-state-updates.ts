@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useAdapters } from '@/contexts/adapters-context';
+import { useDeviceState } from '@/services/device-state';
+
+const MINUTE_MS = 60_000;
+
+/** Keeps `useDeviceState` current. Mounted once. */
+export function useDeviceStateUpdates(): void {
+  const { clock, lifecycle, network } = useAdapters();
+  const isForeground = useDeviceState((state) => state.isForeground);
+
+  useEffect(() => network.watchState((state) => useDeviceState.setState(state)), [network]);
+
+  useEffect(
+    () =>
+      lifecycle.watchForeground((isNowForeground) =>
+        useDeviceState.setState({ isForeground: isNowForeground }),
+      ),
+    [lifecycle],
+  );
+
+  useEffect(() => {
+    if (!isForeground) return;
+    let timer: ReturnType<typeof setTimeout>;
+    const updateTime = (): void => {
+      const minuteTimeMs = clock.getTimeMs();
+      useDeviceState.setState({ minuteTimeMs });
+      timer = setTimeout(updateTime, MINUTE_MS - (minuteTimeMs % MINUTE_MS));
+    };
+    updateTime();
+    return () => clearTimeout(timer);
+  }, [clock, isForeground]);
+}

@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+}
+
+export const useConfirmationStore = create<{ confirmation: Confirmation | null }>()(() => ({
+  confirmation: null,
+}));
+
+/** Asks before a destructive action. */
+export function requestConfirmation(confirmation: Confirmation): void {
+  useConfirmationStore.setState({ confirmation });
+}
+
+export function dismissConfirmation(): void {
+  useConfirmationStore.setState({ confirmation: null });
+}
