@@ -1,0 +1,62 @@
+import { setTimeout } from 'node:timers/promises';
+import { aborted } from 'node:util';
+import {
+  Logger as QueueLogger,
+  parseCronItems,
+  run,
+  type RunnerOptions,
+  type Task,
+} from 'graphile-worker';
+import type { Logger } from 'pino';
+import type { AppContext } from '../core/app-context';
+import { CRON_ITEMS, JOB_HANDLERS } from './registry';
+
+/** More than one, so that a long import does not delay mail. */
+const CONCURRENT_JOB_COUNT = 3;
+const RESTART_DELAY_MS = 5000;
+
+function createQueueLogger(logger: Logger): QueueLogger {
+  return new QueueLogger(() => (level, message, details) => {
+    // `message` then quotes the error unfiltered, and that can contain personal data.
+    const error = details?.error ?? details?.fatalError;
+    if (error) logger.error({ err: error }, 'Job queue error');
+    else logger[level === 'warning' ? 'warn' : level](message);
+  });
+}
+
+function getRunnerOptions(context: AppContext, logger: Logger): RunnerOptions {
+  const tasks = Object.entries(JOB_HANDLERS).map(([name, handleJob]): [string, Task] => [
+    name,
+    (_payload, { job }) => handleJob(context, job),
+  ]);
+  return {
+    pgPool: context.database.$client,
+    taskList: Object.fromEntries(tasks),
+    parsedCronItems: parseCronItems(CRON_ITEMS),
+    concurrency: CONCURRENT_JOB_COUNT,
+    logger: createQueueLogger(logger),
+    noHandleSignals: true,
+    // Only batched job results are retried. Unbatched, a database outage is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
+}
+
+async function runUntilAborted(options: RunnerOptions, signal: AbortSignal): Promise<void> {
+  const runner = await run(options);
+  await Promise.race([runner.promise, aborted(signal, runner).then(() => runner.stop())]);
+}
+
+/** Runs jobs until `signal` aborts, and resolves once the running ones have finished. */
+export async function runWorker(
+  context: AppContext,
+  logger: Logger,
+  signal: AbortSignal,
+): Promise<void> {
+  // The runner stops by itself after a long database outage.
+  while (!signal.aborted) {
+    await runUntilAborted(getRunnerOptions(context, logger), signal).catch((error: unknown) =>
+      logger.error({ err: error }, 'Job runner stopped'),
+    );
+    await setTimeout(RESTART_DELAY_MS, undefined, { signal }).catch(() => undefined);
+  }
+}
