@@ -1,5 +1,9 @@
 import cors from '@fastify/cors';
 import type { Router } from './router';
+import { contentRouter } from './routers/content';
+import { feedbackRouter } from './routers/feedback';
+import { filesRouter } from './routers/files';
+import { healthRouter } from './routers/health';
 import { routeRouter } from './routers/route';
 import { tilesRouter } from './routers/tiles';
 
@@ -16,6 +20,11 @@ export const publicApi: Router = async (app, context) => {
     done();
   });
 
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  await app.register(contentRouter, context);
+  await app.register(feedbackRouter, context);
+  await app.register(filesRouter, context);
+  await app.register(healthRouter, context);
   await app.register(routeRouter, context);
   await app.register(tilesRouter, context);
 };

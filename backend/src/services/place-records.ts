@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { groupBy, type Schedule } from '@lookabout/domain';
+import { groupBy, type ContentFeed, type Schedule } from '@lookabout/domain';
 import { isAnyOf, selectRows, setAllColumns } from '../core/bulk-queries';
 import type { QueryExecutor } from '../core/database';
 import { openingHours, places, specialHours } from '../models/place';
@@ -75,7 +75,8 @@ export async function loadPlaceRecords(
   const placeRows = await executor
     .select()
     .from(places)
-    .where(placeIds && isAnyOf(places.id, placeIds));
+    .where(placeIds && isAnyOf(places.id, placeIds))
+    .orderBy(places.categoryId, places.id);
   const weeklyRows = await executor
     .select()
     .from(openingHours)
@@ -134,19 +135,26 @@ export async function savePlaceRecords(
   return changedRecords;
 }
 
+/** Returns the hours of all `records` as rows that carry their `placeId`. */
+export function flattenSchedules(records: PlaceRecord[]): Pick<ContentFeed, keyof Schedule> {
+  return {
+    openingHours: records.flatMap((record) =>
+      record.openingHours.map((row) => ({ placeId: record.id, ...row })),
+    ),
+    specialHours: records.flatMap((record) =>
+      record.specialHours.map((row) => ({ placeId: record.id, ...row })),
+    ),
+  };
+}
+
 async function replaceHours(transaction: QueryExecutor, records: PlaceRecord[]): Promise<void> {
   const placeIds = records.map((record) => record.id);
-  const weeklyRows = records.flatMap((record) =>
-    record.openingHours.map((row) => ({ ...row, placeId: record.id })),
-  );
-  const specialRows = records.flatMap((record) =>
-    record.specialHours.map((row) => ({ ...row, placeId: record.id })),
-  );
+  const rows = flattenSchedules(records);
 
   await transaction.delete(openingHours).where(isAnyOf(openingHours.placeId, placeIds));
   await transaction.delete(specialHours).where(isAnyOf(specialHours.placeId, placeIds));
-  await transaction.insert(openingHours).select(selectRows(openingHours, weeklyRows));
-  await transaction.insert(specialHours).select(selectRows(specialHours, specialRows));
+  await transaction.insert(openingHours).select(selectRows(openingHours, rows.openingHours));
+  await transaction.insert(specialHours).select(selectRows(specialHours, rows.specialHours));
 }
 
 /** Puts `placeIds` into the next delta after a change to their images. */
