@@ -1,0 +1,74 @@
+import { normalizeSearchText, type BuiltInSubCategoryId } from '@lookabout/domain';
+import { getPlaceName } from './classify-tags';
+import { isPoint, type PlaceCandidate } from './place-candidates';
+import { createSpatialSearch } from './spatial-index';
+
+const STOP_CATEGORY_IDS = new Set<BuiltInSubCategoryId>(['station', 'tram-stop', 'bus-stop']);
+
+/** The platforms of one stop, or the parts of one sight or car park. */
+const SPREAD_DUPLICATE_DISTANCE_M = 250;
+/** Two branches of a chain are further apart. */
+const DUPLICATE_DISTANCE_M = 30;
+
+export function isStop(candidate: PlaceCandidate): boolean {
+  return STOP_CATEGORY_IDS.has(candidate.categoryId);
+}
+
+function getNameKey({ tags }: PlaceCandidate): string {
+  return normalizeSearchText(getPlaceName(tags)).replaceAll(' ', '');
+}
+
+function getDuplicateDistanceM(candidate: PlaceCandidate): number {
+  const isSpread =
+    isStop(candidate) ||
+    candidate.categoryId === 'parking' ||
+    candidate.parentCategoryId === 'sights';
+  return isSpread ? SPREAD_DUPLICATE_DISTANCE_M : DUPLICATE_DISTANCE_M;
+}
+
+/** A hotel and its restaurant share a name but are two places; a shop and its building are one. */
+function isSameKind(a: PlaceCandidate, b: PlaceCandidate): boolean {
+  if (isStop(a) || isStop(b)) return isStop(a) && isStop(b);
+  if (a.categoryId === b.categoryId) return true;
+  if (a.parentCategoryId !== b.parentCategoryId || a.parentCategoryId === 'infrastructure')
+    return false;
+  return a.parentCategoryId === 'sights' || isPoint(a) !== isPoint(b);
+}
+
+/** Named before unnamed, then the more specific category, then the more detailed element. */
+function compareCandidates(a: PlaceCandidate, b: PlaceCandidate): number {
+  return (
+    Number(getPlaceName(b.tags) !== '') - Number(getPlaceName(a.tags) !== '') ||
+    a.precedence - b.precedence ||
+    Object.keys(b.tags).length - Object.keys(a.tags).length ||
+    (a.osmId < b.osmId ? -1 : 1)
+  );
+}
+
+/** Returns one group per real place. The copy that represents the place is first in its group. */
+export function groupDuplicates(candidates: PlaceCandidate[]): PlaceCandidate[][] {
+  const entries = candidates
+    .toSorted(compareCandidates)
+    .map((candidate) => ({
+      candidate,
+      nameKey: getNameKey(candidate),
+      nodes: candidate.lines.flat(),
+    }));
+  const searchEntries = createSpatialSearch(entries, (entry) => entry.nodes);
+  const ungroupedEntries = new Set(entries);
+
+  const groups: PlaceCandidate[][] = [];
+  for (const { candidate, nameKey, nodes } of ungroupedEntries) {
+    const namesakes = searchEntries(nodes, getDuplicateDistanceM(candidate)).filter(
+      (other) =>
+        nameKey !== '' && other.nameKey === nameKey && isSameKind(candidate, other.candidate),
+    );
+    const unnamedCopies = searchEntries(nodes, DUPLICATE_DISTANCE_M).filter(
+      (other) => other.nameKey === '' && other.candidate.categoryId === candidate.categoryId,
+    );
+    const group = [...namesakes, ...unnamedCopies].filter((entry) => ungroupedEntries.has(entry));
+    for (const entry of group) ungroupedEntries.delete(entry);
+    groups.push(group.map((entry) => entry.candidate));
+  }
+  return groups;
+}

@@ -1,0 +1,34 @@
+import { computeBounds, getBoundsCenter, type Bounds, type Coordinate } from '@lookabout/domain';
+import type { OsmExtract } from '../extract';
+import { getWayLines } from '../geometry';
+import type { OsmPlace } from './extract-places';
+import { createSpatialSearch } from './spatial-index';
+
+const CENTER_RADIUS_M = 300;
+const CENTER_CATEGORY_IDS = new Set(['sights', 'food']);
+
+/**
+ * Returns the extent of the buildings, because ferry routes and borders reach far beyond a town.
+ * An extract without buildings has the extent of its nodes.
+ */
+export function computeDefaultBounds(extract: OsmExtract): Bounds {
+  const buildingNodes = [...extract.ways.values()]
+    .filter((way) => way.tags.building)
+    .flatMap((way) => getWayLines(extract, way).flat());
+  return computeBounds(buildingNodes.length > 0 ? buildingNodes : extract.nodes.values());
+}
+
+/** Returns the middle of the densest cluster of sights, restaurants and cafés. */
+export function computeTownCenter(places: OsmPlace[], bounds: Bounds): Coordinate {
+  const positions: Coordinate[] = places
+    .filter((place) => CENTER_CATEGORY_IDS.has(place.parentCategoryId))
+    .map((place) => place.fields);
+  const searchPositions = createSpatialSearch(positions, (position) => [position]);
+
+  let densestCluster: Coordinate[] = [];
+  for (const position of positions) {
+    const cluster = searchPositions([position], CENTER_RADIUS_M);
+    if (cluster.length > densestCluster.length) densestCluster = cluster;
+  }
+  return getBoundsCenter(densestCluster.length > 0 ? computeBounds(densestCluster) : bounds);
+}
