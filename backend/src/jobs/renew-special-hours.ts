@@ -1,3 +1,5 @@
+import { renewSpecialHours } from '../services/hours-renewal';
 import type { JobHandler } from './job-handler';
 
-export const renewSpecialHoursJob: JobHandler = () => Promise.resolve();
+export const renewSpecialHoursJob: JobHandler = ({ database }) =>
+  renewSpecialHours(database, new Date());
