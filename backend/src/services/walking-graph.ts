@@ -1,4 +1,11 @@
-import { type Bounds, encodeWalkingGraph, GRAPH_ENTRY_NAME } from '@lookabout/domain';
+import {
+  type Bounds,
+  decodeWalkingGraph,
+  encodeWalkingGraph,
+  GRAPH_ENTRY_NAME,
+  type WalkingGraph,
+} from '@lookabout/domain';
+import JSZip from 'jszip';
 import { createZipArchive } from '../core/zip';
 import type { OsmExtract } from '../osm/extract';
 import { buildWalkingGraph } from '../osm/graph/build-walking-graph';
@@ -11,4 +18,9 @@ export async function buildGraphArchive(
 ): Promise<ArchiveContent> {
   const content = encodeWalkingGraph(buildWalkingGraph(extract, bounds));
   return { theme: null, content: await createZipArchive([{ path: GRAPH_ENTRY_NAME, content }]) };
+}
+
+export async function readGraphArchive(content: Buffer): Promise<WalkingGraph> {
+  const { files } = await JSZip.loadAsync(content);
+  return decodeWalkingGraph(await files[GRAPH_ENTRY_NAME].async('uint8array'));
 }

@@ -16,6 +16,8 @@ export interface DecisionPoint {
   turnDeg: number;
   streetName: string | null;
   hasSteps: boolean;
+  /** The distance from the start of the path. */
+  startM: number;
   /** The distance to the next decision point, or to the end of the path. */
   lengthM: number;
 }
@@ -69,14 +71,14 @@ function isSameWay(graph: WalkingGraph, previousLeg: Leg, leg: Leg): boolean {
 
 /** Returns the legs that start with a change, grouped where they follow each other closely. */
 function groupChangingLegs(graph: WalkingGraph, path: PathGeometry): Leg[][] {
-  const groups: Leg[][] = [];
+  const groups = [[path.legs[0]]];
   for (let index = 1; index < path.legs.length; index++) {
     const previousLeg = path.legs[index - 1];
     const leg = path.legs[index];
     if (isSameWay(graph, previousLeg, leg) && !isTurn(graph, path, previousLeg, leg)) continue;
 
-    const group = groups.at(-1);
-    if (group && leg.startM - group[0].startM < MERGE_DISTANCE_M) group.push(leg);
+    const group = groups[groups.length - 1];
+    if (leg.startM - group[0].startM < MERGE_DISTANCE_M) group.push(leg);
     else groups.push([leg]);
   }
   return groups;
@@ -84,7 +86,7 @@ function groupChangingLegs(graph: WalkingGraph, path: PathGeometry): Leg[][] {
 
 /** The first decision point is the start of `path`, which must have a leg. */
 export function findDecisionPoints(graph: WalkingGraph, path: PathGeometry): DecisionPoint[] {
-  const groups = [[path.legs[0]], ...groupChangingLegs(graph, path)];
+  const groups = groupChangingLegs(graph, path);
   return groups.map((legs, index) => {
     const firstLeg = legs[0];
     const lastLeg = legs[legs.length - 1];
@@ -93,6 +95,7 @@ export function findDecisionPoints(graph: WalkingGraph, path: PathGeometry): Dec
       turnDeg: index === 0 ? 0 : computeTurnDeg(path, firstLeg, lastLeg),
       streetName: getStreetName(graph, lastLeg.arc >> 1),
       hasSteps: legs.some((leg) => isSteps(graph, leg)),
+      startM: firstLeg.startM,
       lengthM: (groups.at(index + 1)?.[0].startM ?? path.lengthM) - firstLeg.startM,
     };
   });

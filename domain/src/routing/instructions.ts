@@ -11,6 +11,8 @@ import type { WalkingGraph } from './walking-graph';
 const MIN_SHARP_TURN_DEG = 135;
 /** A street straight ahead that is left again within this distance is not worth naming. */
 const MIN_CONTINUE_LENGTH_M = 30;
+/** Flights that start within this distance and lead straight on are one staircase. */
+const MAX_STAIRCASE_LENGTH_M = 100;
 
 function getManeuver({ turnDeg, hasSteps }: DecisionPoint): Maneuver {
   const angleDeg = Math.abs(turnDeg);
@@ -21,23 +23,37 @@ function getManeuver({ turnDeg, hasSteps }: DecisionPoint): Maneuver {
   return angleDeg < MIN_SHARP_TURN_DEG ? side : `sharp-${side}`;
 }
 
-/** Whether a walker who follows `previous` needs no further instruction at `point`. */
-function isImplied(point: DecisionPoint, maneuver: Maneuver, previous: RouteInstruction): boolean {
-  const hasNewName = point.streetName !== null && point.streetName !== previous.streetName;
-  if (maneuver === 'continue') return !hasNewName || point.lengthM < MIN_CONTINUE_LENGTH_M;
-  return maneuver === 'steps' && previous.maneuver.startsWith('steps') && !hasNewName;
+/** Whether a walker who was last instructed at `previous` needs no instruction at `point`. */
+function isImplied(point: DecisionPoint, previous: DecisionPoint): boolean {
+  const angleDeg = Math.abs(point.turnDeg);
+  const isSameStreet = point.streetName !== null && point.streetName === previous.streetName;
+  const isNewStreet = point.streetName !== null && !isSameStreet;
+  if (angleDeg >= (isSameStreet ? MIN_TURN_DEG : MIN_SLIGHT_TURN_DEG)) return false;
+  if (point.hasSteps) {
+    return previous.hasSteps && point.startM - previous.startM < MAX_STAIRCASE_LENGTH_M;
+  }
+  return !isNewStreet || point.lengthM < MIN_CONTINUE_LENGTH_M;
 }
 
+function createInstruction(maneuver: Maneuver, point: DecisionPoint): RouteInstruction {
+  return { maneuver, streetName: point.streetName, pointIndex: point.pointIndex };
+}
+
+/** The last instruction is `arrive`. The first is `depart`, unless the path has no length. */
 export function buildInstructions(graph: WalkingGraph, path: PathGeometry): RouteInstruction[] {
-  const decisionPoints = path.legs.length > 0 ? findDecisionPoints(graph, path) : [];
-  const instructions: RouteInstruction[] = [
-    { maneuver: 'depart', streetName: decisionPoints.at(0)?.streetName ?? null, pointIndex: 0 },
-  ];
+  const pointIndex = path.points.length - 1;
+  const arrival: RouteInstruction = { maneuver: 'arrive', streetName: null, pointIndex };
+  if (path.legs.length === 0) return [arrival];
+
+  const [start, ...decisionPoints] = findDecisionPoints(graph, path);
+  const instructions = [createInstruction('depart', start)];
+  if (start.hasSteps) instructions.push(createInstruction('steps', start));
+
+  let previous = start;
   for (const point of decisionPoints) {
-    const maneuver = getManeuver(point);
-    if (isImplied(point, maneuver, instructions[instructions.length - 1])) continue;
-    instructions.push({ maneuver, streetName: point.streetName, pointIndex: point.pointIndex });
+    if (isImplied(point, previous)) continue;
+    instructions.push(createInstruction(getManeuver(point), point));
+    previous = point;
   }
-  instructions.push({ maneuver: 'arrive', streetName: null, pointIndex: path.points.length - 1 });
-  return instructions;
+  return [...instructions, arrival];
 }

@@ -13,6 +13,8 @@ import { EDGE_FLAGS, hasEdgeFlag, type WalkingGraph } from './walking-graph';
 const SEARCH_RADII_M = [25, 80, 300];
 /** Farther from its centre line, a position is beside a bridge and not on it. */
 const MAX_BRIDGE_DISTANCE_M = 20;
+/** A statue in a pond or a fenced ruin is visited from a way within this distance. */
+const MAX_ADJACENT_DISTANCE_M = 20;
 
 /** The point at which a position joins the network. */
 export interface Snap extends PolylineProjection {
@@ -21,13 +23,10 @@ export interface Snap extends PolylineProjection {
   offsetM: number;
 }
 
-function isReachable(graph: WalkingGraph, position: PlanePoint, nearby: NearbyPolyline): boolean {
-  const { index: edge, projection } = nearby;
-  if (hasEdgeFlag(graph, edge, EDGE_FLAGS.tunnel)) return false;
-  if (hasEdgeFlag(graph, edge, EDGE_FLAGS.bridge) && projection.distanceM > MAX_BRIDGE_DISTANCE_M) {
-    return false;
-  }
-  return !crossesAnyPolyline(graph.obstacles, position, projection.point);
+function canJoinEdge(graph: WalkingGraph, { index: edge, projection }: NearbyPolyline): boolean {
+  if (hasEdgeFlag(graph, edge, EDGE_FLAGS.enclosed)) return false;
+  const isBridge = hasEdgeFlag(graph, edge, EDGE_FLAGS.bridge);
+  return !isBridge || projection.distanceM <= MAX_BRIDGE_DISTANCE_M;
 }
 
 function createSnap(graph: WalkingGraph, { index: edge, projection }: NearbyPolyline): Snap {
@@ -36,20 +35,28 @@ function createSnap(graph: WalkingGraph, { index: edge, projection }: NearbyPoly
   return { ...projection, edge, offsetM: Math.min(offsetM, graph.edgeLengthsM[edge]) };
 }
 
-/** Finds the nearest edge without `excludedFlags` that one can walk straight to from `position`. */
+/**
+ * Finds the nearest edge without `excludedFlags` that one can walk straight to from `position`.
+ * Where obstacles surround `position`, it is an edge right beside them.
+ */
 export function snapToNetwork(
   graph: WalkingGraph,
   position: PlanePoint,
   excludedFlags = 0,
 ): Snap | null {
-  for (const radiusM of SEARCH_RADII_M) {
-    const nearest = findNearbyPolylines(graph.edgeLines, position, radiusM).find(
-      (nearby) =>
-        !hasEdgeFlag(graph, nearby.index, excludedFlags) && isReachable(graph, position, nearby),
+  const findCandidates = (radiusM: number): NearbyPolyline[] =>
+    findNearbyPolylines(graph.edgeLines, position, radiusM).filter(
+      (nearby) => !hasEdgeFlag(graph, nearby.index, excludedFlags) && canJoinEdge(graph, nearby),
     );
-    if (nearest) return createSnap(graph, nearest);
+
+  for (const radiusM of SEARCH_RADII_M) {
+    const reachableCandidate = findCandidates(radiusM).find(
+      ({ projection }) => !crossesAnyPolyline(graph.obstacles, position, projection.point),
+    );
+    if (reachableCandidate) return createSnap(graph, reachableCandidate);
   }
-  return null;
+  const adjacentCandidate = findCandidates(MAX_ADJACENT_DISTANCE_M).at(0);
+  return adjacentCandidate ? createSnap(graph, adjacentCandidate) : null;
 }
 
 /** The two arcs that lead away from `snap`, each with the distance to its end. */

@@ -14,7 +14,8 @@ export const EDGE_FLAGS = {
   /** Not part of a sizeable step-free network, as a landing between two flights is. */
   stepFreeIsolated: 4,
   bridge: 8,
-  tunnel: 16,
+  /** In a tunnel or indoors, and thus entered only at its ends. */
+  enclosed: 16,
 } as const;
 
 /**

@@ -12,19 +12,14 @@ import {
 import type { OsmExtract, OsmNode } from '../extract';
 import { createEdge } from './edges';
 import { flagStepFreeFragments, removeFragments } from './fragments';
+import { inheritStreetNames } from './inherit-street-names';
 import { buildLandmarkTable } from './landmarks';
 import { collectOutlines, isObstacle, isSolidStructure } from './obstacles';
 import { packNetwork, packStreetNames } from './pack-edges';
 import { packPolylines } from './pack-polylines';
-import { nameSidewalks } from './sidewalk-names';
 import { buildSquareCrossings } from './square-crossings';
-import {
-  collectSquares,
-  collectWayLines,
-  findJunctions,
-  splitLines,
-  type WalkableLine,
-} from './walkable-lines';
+import { collectSquares } from './squares';
+import { collectWayLines, findJunctions, splitLines, type WalkableLine } from './walkable-lines';
 
 function isNearTown(nodes: OsmNode[], bounds: Bounds): boolean {
   const { west, south, east, north } = expandBounds(computeBounds(nodes), GRAPH_MARGIN_M);
@@ -70,7 +65,7 @@ export function buildWalkingGraph(extract: OsmExtract, bounds: Bounds): WalkingG
   const allEdges = splitLines(collectLines(extract, bounds))
     .filter(({ nodes }) => isNearTown(nodes, bounds))
     .map((line) => createEdge(line, plane));
-  const edges = flagStepFreeFragments(removeFragments(nameSidewalks(allEdges)));
+  const edges = flagStepFreeFragments(removeFragments(inheritStreetNames(allEdges)));
   const network = packNetwork(edges);
   return {
     bounds,

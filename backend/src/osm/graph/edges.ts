@@ -1,5 +1,6 @@
 import { computePolylineLengthM, EDGE_FLAGS, type Plane, type Polyline } from '@lookabout/domain';
 import type { OsmNode } from '../extract';
+import { isArea } from './squares';
 import type { WalkableLine } from './walkable-lines';
 import { isStepFreeNode } from './walkable-ways';
 
@@ -10,7 +11,7 @@ export interface Edge {
   lengthM: number;
   /** Empty for a way without a name. */
   name: string;
-  isSidewalk: boolean;
+  canInheritName: boolean;
   flags: number;
 }
 
@@ -19,12 +20,13 @@ function computeFlags({ nodes, tags }: WalkableLine): number {
   const isStepFree =
     (!isSteps || tags['ramp:wheelchair'] === 'yes') &&
     nodes.every((node) => isStepFreeNode(node.tags));
+  const isEnclosed = tags.tunnel === 'yes' || tags.indoor === 'yes' || tags.highway === 'corridor';
 
   let flags = 0;
   if (isSteps) flags |= EDGE_FLAGS.steps;
   if (!isStepFree) flags |= EDGE_FLAGS.notStepFree;
   if ((tags.bridge ?? 'no') !== 'no') flags |= EDGE_FLAGS.bridge;
-  if (tags.tunnel === 'yes') flags |= EDGE_FLAGS.tunnel;
+  if (isEnclosed) flags |= EDGE_FLAGS.enclosed;
   return flags;
 }
 
@@ -37,7 +39,7 @@ export function createEdge(line: WalkableLine, plane: Plane): Edge {
     polyline,
     lengthM: computePolylineLengthM(polyline),
     name: tags.name ?? tags['bridge:name'] ?? '',
-    isSidewalk: tags.footway === 'sidewalk',
+    canInheritName: tags.footway === 'sidewalk' || isArea(tags),
     flags: computeFlags(line),
   };
 }

@@ -1,59 +1,85 @@
 import {
   computeAngleDifference,
   computeBearingDeg,
-  computeBounds,
   computeDistanceM,
   type Coordinate,
-  getBoundsCenter,
 } from '@lookabout/domain';
 import type { OsmNode } from '../extract';
 import { isInsideRings } from '../geometry';
-import type { Square, WalkableLine } from './walkable-lines';
+import { type Square, WAYPOINT_SPACING_M } from './squares';
+import type { WalkableLine } from './walkable-lines';
 
 const MIN_CORNER_ANGLE_DEG = 30;
-/** Keeps the number of crossings linear in the number of waypoints. */
-const MAX_NEIGHBOR_COUNT = 24;
+// These limits keep the number of crossings linear in the number of waypoints.
+const MAX_CROSSINGS_PER_TRANSIT_NODE = 24;
+const MAX_CROSSINGS_PER_ACCESS_NODE = 8;
 
-function isMidpointInside({ rings }: Square, from: Coordinate, to: Coordinate): boolean {
-  return isInsideRings(rings, getBoundsCenter(computeBounds([from, to])));
+interface Waypoints {
+  /** Entrances, and corners that must be walked around. Routes pass through these. */
+  transitNodes: OsmNode[];
+  /** Spaced along the outline between those, for routes that start or end on the square. */
+  accessNodes: OsmNode[];
 }
 
-/** Returns the entrances of `square`, and the corners that jut into it and must be walked around. */
-function findWaypoints(square: Square, junctions: Set<OsmNode>): OsmNode[] {
-  return square.rings.flatMap((ring) =>
-    ring.slice(0, -1).filter((node, index) => {
-      if (junctions.has(node)) return true;
+function isCentroidInside({ rings }: Square, nodes: OsmNode[]): boolean {
+  return isInsideRings(rings, {
+    lat: nodes.reduce((sum, { lat }) => sum + lat, 0) / nodes.length,
+    lon: nodes.reduce((sum, { lon }) => sum + lon, 0) / nodes.length,
+  });
+}
 
-      const previous = ring[index === 0 ? ring.length - 2 : index - 1];
-      const next = ring[index + 1];
-      const angleDeg = computeAngleDifference(
-        computeBearingDeg(previous, node),
-        computeBearingDeg(node, next),
-      );
-      // The centroid of a corner's triangle is outside the square if the corner is a reflex one.
-      const centroid = {
-        lat: (previous.lat + node.lat + next.lat) / 3,
-        lon: (previous.lon + node.lon + next.lon) / 3,
-      };
-      return Math.abs(angleDeg) >= MIN_CORNER_ANGLE_DEG && !isInsideRings(square.rings, centroid);
-    }),
+function isReflexCorner(square: Square, ring: OsmNode[], index: number): boolean {
+  const previous = ring[index === 0 ? ring.length - 2 : index - 1];
+  const [node, next] = [ring[index], ring[index + 1]];
+  const angleDeg = computeAngleDifference(
+    computeBearingDeg(previous, node),
+    computeBearingDeg(node, next),
+  );
+  return (
+    Math.abs(angleDeg) >= MIN_CORNER_ANGLE_DEG && !isCentroidInside(square, [previous, node, next])
   );
 }
 
-/** Pairs each waypoint with its nearest neighbors. Each pair occurs once. */
-function pairWaypoints(waypoints: OsmNode[]): OsmNode[][] {
-  const pairsByKey = new Map<string, OsmNode[]>();
-  for (const from of waypoints) {
-    const neighbors = waypoints
-      .filter((node) => node !== from)
-      .map((node) => ({ node, distanceM: computeDistanceM(from, node) }))
-      .sort((first, second) => first.distanceM - second.distanceM)
-      .slice(0, MAX_NEIGHBOR_COUNT);
-    for (const { node } of neighbors) {
-      pairsByKey.set([from.id, node.id].sort().join(), [from, node]);
+function findWaypoints(square: Square, junctions: Set<OsmNode>): Waypoints {
+  const waypoints: Waypoints = { transitNodes: [], accessNodes: [] };
+  for (const ring of square.rings) {
+    let lastWaypoint = ring[0];
+    for (const [index, node] of ring.slice(0, -1).entries()) {
+      if (junctions.has(node) || isReflexCorner(square, ring, index)) {
+        waypoints.transitNodes.push(node);
+        lastWaypoint = node;
+      } else if (computeDistanceM(lastWaypoint, ring[index + 1]) > WAYPOINT_SPACING_M) {
+        waypoints.accessNodes.push(node);
+        lastWaypoint = node;
+      }
     }
   }
-  return [...pairsByKey.values()];
+  return waypoints;
+}
+
+function findNearestNodes(from: OsmNode, nodes: OsmNode[], count: number): OsmNode[] {
+  return nodes
+    .filter((node) => node !== from)
+    .map((node) => ({ node, distanceM: computeDistanceM(from, node) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .slice(0, count)
+    .map(({ node }) => node);
+}
+
+/** Pairs each waypoint with the transit nodes nearest to it. No pair occurs in both orders. */
+function pairWaypoints({ transitNodes, accessNodes }: Waypoints): OsmNode[][] {
+  const targetsByNode = new Map<OsmNode, OsmNode[]>();
+  for (const node of transitNodes) {
+    const targets = findNearestNodes(node, transitNodes, MAX_CROSSINGS_PER_TRANSIT_NODE);
+    targetsByNode.set(
+      node,
+      targets.filter((target) => !targetsByNode.get(target)?.includes(node)),
+    );
+  }
+  for (const node of accessNodes) {
+    targetsByNode.set(node, findNearestNodes(node, transitNodes, MAX_CROSSINGS_PER_ACCESS_NODE));
+  }
+  return [...targetsByNode].flatMap(([node, targets]) => targets.map((target) => [node, target]));
 }
 
 /** Returns the visibility graph of `square`: the straight lines along which it can be crossed. */
@@ -63,6 +89,6 @@ export function buildSquareCrossings(
   isBlocked: (from: Coordinate, to: Coordinate) => boolean,
 ): WalkableLine[] {
   return pairWaypoints(findWaypoints(square, junctions))
-    .filter(([from, to]) => isMidpointInside(square, from, to) && !isBlocked(from, to))
+    .filter(([from, to]) => isCentroidInside(square, [from, to]) && !isBlocked(from, to))
     .map((nodes) => ({ nodes, tags: square.tags }));
 }

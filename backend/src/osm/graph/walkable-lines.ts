@@ -1,5 +1,6 @@
 import type { OsmExtract, OsmNode, OsmTags } from '../extract';
-import { getAreaRings, getWayLines } from '../geometry';
+import { getWayLines } from '../geometry';
+import { isArea } from './squares';
 import { isPassableNode, isWalkableWay } from './walkable-ways';
 
 /** Lines connect where they share a node object. */
@@ -8,27 +9,10 @@ export interface WalkableLine {
   tags: OsmTags;
 }
 
-/** An area that can be walked across in any direction. */
-export interface Square {
-  rings: OsmNode[][];
-  tags: OsmTags;
-}
-
 export function collectWayLines(extract: OsmExtract): WalkableLine[] {
   return [...extract.ways.values()]
-    .filter(({ tags }) => isWalkableWay(tags) && tags.area !== 'yes')
+    .filter(({ tags }) => isWalkableWay(tags) && !isArea(tags))
     .flatMap((way) => getWayLines(extract, way).map((nodes) => ({ nodes, tags: way.tags })));
-}
-
-export function collectSquares(extract: OsmExtract): Square[] {
-  return [...extract.ways.values(), ...extract.relations.values()]
-    .filter(
-      ({ tags }) => isWalkableWay(tags) && (tags.area === 'yes' || tags.type === 'multipolygon'),
-    )
-    .map((element) => {
-      const { outer, inner } = getAreaRings(extract, element);
-      return { rings: [...outer, ...inner], tags: element.tags };
-    });
 }
 
 /** Returns the nodes at which lines meet each other or themselves. Closing a ring does not count. */

@@ -23,8 +23,8 @@ function areParallel(firstSegment: Polyline, secondSegment: Polyline): boolean {
   return Math.min(angleDeg, 180 - angleDeg) <= MAX_DEVIATION_DEG;
 }
 
-/** Names each separately mapped sidewalk after the street that it runs along. */
-export function nameSidewalks(edges: Edge[]): Edge[] {
+/** Names the unnamed edges of sidewalks and squares after the street that they run along. */
+export function inheritStreetNames(edges: Edge[]): Edge[] {
   const streets = edges.filter(({ name }) => name !== '');
   const streetLines = packPolylines(streets.map(({ polyline }) => polyline));
 
@@ -38,6 +38,6 @@ export function nameSidewalks(edges: Edge[]): Edge[] {
     return street ? streets[street.index].name : '';
   };
   return edges.map((edge) =>
-    edge.isSidewalk && edge.name === '' ? { ...edge, name: findStreetName(edge) } : edge,
+    edge.canInheritName && edge.name === '' ? { ...edge, name: findStreetName(edge) } : edge,
   );
 }
