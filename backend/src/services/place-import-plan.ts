@@ -1,0 +1,175 @@
+import { setImmediate } from 'node:timers/promises';
+import {
+  BUILT_IN_CATEGORIES,
+  buildCategoryTree,
+  expandCategoryIds,
+  type Category,
+} from '@lookabout/domain';
+import type { QueryExecutor } from '../core/database';
+import { InvalidInputError } from '../core/errors';
+import { createHoursConverter } from '../osm/hours/hours-converter';
+import { createCategoryLookup } from '../spreadsheets/category-lookup';
+import { parseOsmId } from '../spreadsheets/cell-values';
+import { parsePlaceRow, type RowContext } from '../spreadsheets/parse-place-row';
+import type { CellIssue } from '../spreadsheets/parsed-cells';
+import type { PlaceRow } from '../spreadsheets/place-rows';
+import { listCategories } from './category-records';
+import { applyOperatorEdit, type PlaceEdit } from './operator-edits';
+import { createPlaceId, createPlaceMatcher } from './place-import-matcher';
+import {
+  createPlaceRecord,
+  listChangedFields,
+  loadPlaceRecords,
+  normalizeSchedule,
+  type PlaceRecord,
+} from './place-records';
+import { findTown } from './town-settings';
+
+const DEFAULT_CATEGORY_ID = 'sights';
+const BUSINESS_CATEGORY_IDS = ['food', 'retail', 'trade'];
+/** The server answers other requests between batches. */
+const BATCH_ROW_COUNT = 200;
+
+const SURPLUS_CELLS_MESSAGE =
+  'This row has more cells than the header. Put text that contains the separator in quotation marks.';
+const DELETED_PLACE_MESSAGE =
+  'This place was deleted. Restore it in the console first, or remove the row.';
+
+export interface ImportContext extends RowContext {
+  storedRecords: PlaceRecord[];
+  defaultCategory: Category;
+  businessCategoryIds: Set<string>;
+}
+
+export interface PlannedRow extends PlaceRow {
+  /** Null for a new place. */
+  storedRecord: PlaceRecord | null;
+  /** The place after the import. Null for a rejected row, and `storedRecord` itself without an edit. */
+  record: PlaceRecord | null;
+  errors: CellIssue[];
+  warnings: CellIssue[];
+}
+
+/** Includes the built-in categories that no place has used yet. */
+async function listAvailableCategories(executor: QueryExecutor): Promise<Category[]> {
+  const storedCategories = await listCategories(executor);
+  const storedIds = new Set(storedCategories.map(({ id }) => id));
+  const getRank = ({ id }: Category): number =>
+    BUILT_IN_CATEGORIES.findIndex((category) => category.id === id);
+  // A fixed order gives an ambiguous name the same category before and after an import.
+  return [...storedCategories, ...BUILT_IN_CATEGORIES.filter(({ id }) => !storedIds.has(id))].sort(
+    (a, b) => getRank(a) - getRank(b),
+  );
+}
+
+export async function loadImportContext(
+  executor: QueryExecutor,
+  defaultCategoryId = DEFAULT_CATEGORY_ID,
+): Promise<ImportContext> {
+  const categories = await listAvailableCategories(executor);
+  const tree = buildCategoryTree(categories);
+  const defaultCategory = tree.nodesById.get(defaultCategoryId);
+  if (!defaultCategory) {
+    const rootIds = tree.roots.map(({ id }) => id).join(', ');
+    throw new InvalidInputError(
+      `There is no category "${defaultCategoryId}". The top-level categories are: ${rootIds}.`,
+      'defaultCategoryId',
+    );
+  }
+
+  const town = await findTown(executor);
+  return {
+    storedRecords: await loadPlaceRecords(executor),
+    defaultCategory,
+    businessCategoryIds: expandCategoryIds(tree, BUSINESS_CATEGORY_IDS),
+    bounds: town?.bounds ?? null,
+    countryCode: town?.countryCode ?? null,
+    findCategoryId: createCategoryLookup(categories),
+    convertHours: createHoursConverter(town),
+  };
+}
+
+/** Returns the defaults to which the `edit` of a new place is applied; the edit has the coordinate. */
+function createBaseRecord(
+  { cells }: PlaceRow,
+  edit: PlaceEdit,
+  context: ImportContext,
+): PlaceRecord {
+  const categoryId = context.defaultCategory.id;
+  return createPlaceRecord({
+    id: createPlaceId(cells),
+    osmId: parseOsmId(cells.osmId ?? ''),
+    categoryId,
+    isBusiness: context.businessCategoryIds.has(edit.categoryId ?? categoryId),
+    lat: 0,
+    lon: 0,
+  });
+}
+
+function rejectRow(row: PlaceRow, errors: CellIssue[]): PlannedRow {
+  return { ...row, storedRecord: null, record: null, errors, warnings: [] };
+}
+
+function planRow(
+  row: PlaceRow,
+  storedRecord: PlaceRecord | null,
+  context: ImportContext,
+): PlannedRow {
+  if (row.hasSurplusCells) return rejectRow(row, [{ field: null, message: SURPLUS_CELLS_MESSAGE }]);
+  if (storedRecord?.deleted)
+    return rejectRow(row, [{ field: 'name', message: DELETED_PLACE_MESSAGE }]);
+
+  const { edit, errors, warnings } = parsePlaceRow(row, storedRecord, context);
+  if (errors.length > 0) return rejectRow(row, errors);
+  if (Object.keys(edit).length === 0)
+    return { ...row, storedRecord, record: storedRecord, errors, warnings };
+
+  const record = applyOperatorEdit(storedRecord ?? createBaseRecord(row, edit, context), edit);
+  return {
+    ...row,
+    storedRecord,
+    record: { ...record, ...normalizeSchedule(record) },
+    errors,
+    warnings,
+  };
+}
+
+/** A second row for the same place is accepted only if it says nothing new. */
+function planRepeatedRow(
+  row: PlaceRow,
+  earlierRow: PlannedRow,
+  context: ImportContext,
+): PlannedRow {
+  const { storedRecord, record } = planRow(row, earlierRow.record, context);
+  const message = `This is the same place as row ${earlierRow.rowNumber}`;
+  if (!storedRecord || !record || listChangedFields(storedRecord, record).length > 0) {
+    return rejectRow(row, [
+      { field: 'name', message: `${message}, with other details. Merge the two.` },
+    ]);
+  }
+  const warnings: CellIssue[] = [{ field: 'name', message: `${message}. It is imported once.` }];
+  return { ...row, storedRecord, record: storedRecord, errors: [], warnings };
+}
+
+export async function planRows(rows: PlaceRow[], context: ImportContext): Promise<PlannedRow[]> {
+  const matcher = createPlaceMatcher(
+    context.storedRecords,
+    rows.map((row) => row.cells),
+  );
+  const rowsByPlaceId = new Map<string, PlannedRow>();
+  const plannedRows: PlannedRow[] = [];
+
+  for (const row of rows) {
+    const match = matcher.findPlace(row.cells) ?? null;
+    const earlierRow = match && rowsByPlaceId.get(match.id);
+    const plannedRow = earlierRow
+      ? planRepeatedRow(row, earlierRow, context)
+      : planRow(row, match, context);
+
+    if (plannedRow.record && !earlierRow) rowsByPlaceId.set(plannedRow.record.id, plannedRow);
+    if (plannedRow.record && !match) matcher.addPlace(plannedRow.record);
+    plannedRows.push(plannedRow);
+    if (plannedRows.length % BATCH_ROW_COUNT === 0) await setImmediate();
+  }
+  return plannedRows;
+}
