@@ -8,11 +8,13 @@ export { PlaceRow } from './components/PlaceRow';
 export { PlaceThumbnail } from './components/PlaceThumbnail';
 export { RemovedPlaceState } from './components/RemovedPlaceState';
 export { useDistanceLabel } from './hooks/use-distance-label';
-export {
-  useFilteredPlaces,
-  useHasActiveFilter,
-  type PlaceSearchResult,
-} from './hooks/use-place-search';
 export { useSearchPlaceholder } from './hooks/use-search-placeholder';
 export { clearFilters } from './store';
 export type { CatalogPlace } from './types';
+export { ListToolbar } from './components/list/ListToolbar';
+export { NoMatchState } from './components/list/NoMatchState';
+export { PlaceList } from './components/list/PlaceList';
+export { ShoppingGuide } from './components/list/ShoppingGuide';
+export { useFilteredPlaces, type PlaceSearchResult } from './hooks/use-place-search';
+export { useHasActiveFilter, useSharedFilter } from './hooks/use-shared-filter';
+export { formatShareText } from './services/format-share-text';

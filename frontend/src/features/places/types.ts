@@ -19,10 +19,9 @@ export interface Catalog {
   getVocabulary: () => Vocabulary;
 }
 
-export interface PlaceFilter {
+export interface FilterSelection {
   /** Empty for all categories. */
   categoryIds: string[];
-  /** A local date-time at which a place must be open, or null. */
-  openAt: string | null;
+  isOpenNowOnly: boolean;
   isBusinessOnly: boolean;
 }

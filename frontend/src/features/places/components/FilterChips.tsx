@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-import { updateSettings, useSettings } from '@/features/settings';
+import { updateSettings } from '@/features/settings';
 import { useCatalog } from '../catalog-context';
+import { useSharedFilter } from '../hooks/use-shared-filter';
 import { getHighlightedIds, toggleCategory } from '../services/category-selection';
-import { clearFilters, toggleOpenNowFilter, useOpenNowFilter } from '../store';
+import { clearFilters, toggleOpenNowFilter } from '../store';
 import { CategoryChip } from './CategoryChip';
 import { OpenNowChip } from './OpenNowChip';
 
@@ -15,8 +16,7 @@ import { OpenNowChip } from './OpenNowChip';
 export const FilterChips = memo(function FilterChips(): ReactElement {
   const { t } = useTranslation();
   const { categoryTree, places } = useCatalog();
-  const selectedIds = useSettings((settings) => settings.activeCategoryIds);
-  const isOpenNowOnly = useOpenNowFilter((state) => state.isOpenNowOnly);
+  const { categoryIds: selectedIds, isOpenNowOnly } = useSharedFilter();
   const usedIds = useMemo(
     () => new Set(places.flatMap((place) => place.category.pathIds)),
     [places],

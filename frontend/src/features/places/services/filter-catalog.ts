@@ -5,7 +5,12 @@ import {
   type SearchEntry,
   type SearchScope,
 } from '@lookabout/domain';
-import type { Catalog, CatalogPlace, PlaceFilter } from '../types';
+import type { Catalog, CatalogPlace, FilterSelection } from '../types';
+
+export interface PlaceFilter extends Omit<FilterSelection, 'isOpenNowOnly'> {
+  /** A local date-time at which a place must be open, or null. */
+  openAt: string | null;
+}
 
 export interface FilteredIndex {
   entries: SearchEntry<CatalogPlace>[];
@@ -15,7 +20,6 @@ export interface FilteredIndex {
 }
 
 export function filterCatalog(catalog: Catalog, filter: PlaceFilter): FilteredIndex {
-  // A stored id of a category that the operator has since deleted does not count as a filter.
   const categoryIds = expandCategoryIds(catalog.categoryTree, filter.categoryIds);
   const hasCategoryFilter = categoryIds.size > 0;
   const searchScope = hasCategoryFilter ? 'primaryText' : 'fullText';
