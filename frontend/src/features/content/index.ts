@@ -1,4 +1,7 @@
+export { IMAGE_DIRECTORY, OFFLINE_DIRECTORY } from './constants';
 export { useImageUri } from './hooks/use-image-uri';
 export { useTownTime } from './hooks/use-town-time';
-export { useContent } from './store';
-export type { Content, ImageVariant, StoredPlace } from './types';
+export { getImageFile } from './services/image-file';
+export { loadContent } from './services/load-content';
+export { useContent, useImageCache } from './store';
+export type { Content, ImageFile, ImageVariant, StoredPlace } from './types';

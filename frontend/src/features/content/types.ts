@@ -1,4 +1,5 @@
 import type { Category, Place, PlaceImage, Schedule, Town } from '@lookabout/domain';
+import type { RemoteFile } from '@/adapters/file-store';
 
 /** A place with its hours, and its images in gallery order. */
 export interface StoredPlace extends Omit<Place, 'imageIds' | 'updatedAt' | 'deleted'>, Schedule {
@@ -12,3 +13,8 @@ export interface Content {
 }
 
 export type ImageVariant = 'thumbnail' | 'display';
+
+export interface ImageFile extends RemoteFile {
+  /** Where the file is stored once it is cached. */
+  localPath: string;
+}

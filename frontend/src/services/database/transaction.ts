@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
-import type { SqlConnection } from '@/adapters/sqlite';
+import type { SqlConnection, SqlValue } from '@/adapters/sqlite';
 
 const runExclusively = pLimit(1);
 
 /**
- * Runs `work` as one transaction, after all earlier ones. Reads use it too: on the app's single
- * connection, a statement outside this queue would join whichever transaction is open.
+ * Runs `work` as one transaction, after all earlier ones. All SQL uses this queue: on the app's
+ * single connection, a statement outside it would join whichever transaction is open.
  */
 export function runTransaction<Result>(
   sqlite: SqlConnection,
@@ -23,4 +23,25 @@ export function runTransaction<Result>(
       throw error;
     }
   });
+}
+
+export function selectRows<Row>(
+  sqlite: SqlConnection,
+  query: string,
+  parameters: SqlValue[] = [],
+): Promise<Row[]> {
+  return runExclusively(() => sqlite.getAllAsync<Row>(query, parameters));
+}
+
+export async function runStatement(
+  sqlite: SqlConnection,
+  statement: string,
+  parameters: SqlValue[] = [],
+): Promise<void> {
+  await runExclusively(() => sqlite.runAsync(statement, parameters));
+}
+
+/** Runs `pragmas` between transactions, because SQLite ignores or rejects some inside one. */
+export function applyPragmas(sqlite: SqlConnection, pragmas: string): Promise<void> {
+  return runExclusively(() => sqlite.execAsync(pragmas));
 }
