@@ -1,20 +1,43 @@
-import type { MercatorPoint } from '@lookabout/domain';
+import { unprojectPoint, type MercatorPoint } from '@lookabout/domain';
+import { isInsideRings } from '../osm/geometry';
 import { computeBox, getBoxCenter, getBoxCorners, mergeBoxes, type Box } from './boxes';
+import { interpolatePoint } from './polyline';
+import type { StreetCoverage } from './street-coverage';
 
 // An extract cuts large outlines into open chains. These functions extend both ends of each chain
-// to a frame, along rays from one origin, and connect them along the frame. Rays from one origin
-// do not cross, and no connection passes the ray that points west, so under the even-odd rule
-// the rings fill either the area or its complement. Adding the frame as a ring inverts the fill.
+// to a frame, along rays from one origin so that no two cross, and connect them along the frame.
+// Under the even-odd rule the resulting rings fill either the area or its complement. The area is
+// the side with fewer streets.
+
+/** Keeps the origin inside the data when all ends of a coastline lie on one edge. */
+const ORIGIN_INSET_SHARE = 0.1;
 
 type Chain = MercatorPoint[];
+
+export interface Outline {
+  rings: Chain[];
+  openChains: Chain[];
+}
 
 /** Grows clockwise from -π to π, starting due west of `origin`. */
 function getAngleRad(origin: MercatorPoint, point: MercatorPoint): number {
   return Math.atan2(point.y - origin.y, point.x - origin.x);
 }
 
-function getEndpoints(chain: Chain): [start: MercatorPoint, end: MercatorPoint] {
+function getEndpoints(chain: Chain): MercatorPoint[] {
   return [chain[0], chain[chain.length - 1]];
+}
+
+function findNearestEdgePoint(box: Box, { x, y }: MercatorPoint): MercatorPoint {
+  const center = getBoxCenter(box);
+  const edgeX = x < center.x ? box.minX : box.maxX;
+  const edgeY = y < center.y ? box.minY : box.maxY;
+  return Math.abs(edgeX - x) < Math.abs(edgeY - y) ? { x: edgeX, y } : { x, y: edgeY };
+}
+
+function extendToEdge(chain: Chain, box: Box): Chain {
+  const [start, end] = getEndpoints(chain).map((point) => findNearestEdgePoint(box, point));
+  return [start, ...chain, end];
 }
 
 function intersectFrame(frame: Box, origin: MercatorPoint, angleRad: number): MercatorPoint {
@@ -37,39 +60,42 @@ function closeChain(chain: Chain, frame: Box, origin: MercatorPoint): Chain {
     intersectFrame(frame, origin, endRad),
     ...(endRad < startRad ? corners : corners.reverse()),
     intersectFrame(frame, origin, startRad),
+    chain[0],
   ];
 }
 
-/**
- * Returns the rings of an area whose outline leaves `extractBox`. `openChains` have no meaningful
- * direction, so the area is taken to be the side with the smaller share of the box's edge.
- */
-export function closeClippedOutline(openChains: Chain[], extractBox: Box): Chain[] {
-  const frame = openChains.map(computeBox).reduce(mergeBoxes, extractBox);
-  const origin = getBoxCenter(frame);
-  const filledRad = openChains
-    .flatMap(getEndpoints)
-    .map((point) => getAngleRad(origin, point))
-    .sort((first, second) => first - second)
-    .reduce((sumRad, angleRad, index) => sumRad + (index % 2 === 0 ? -angleRad : angleRad), 0);
+/** Inverts the fill of `rings` within `frame` if it covers most streets. */
+function selectSideWithFewerStreets(rings: Chain[], frame: Box, streets: StreetCoverage): Chain[] {
+  const coordinateRings = rings.map((ring) => ring.map(unprojectPoint));
+  const coveredSamples = streets.samples.filter((sample) => isInsideRings(coordinateRings, sample));
+  const coversMostStreets = coveredSamples.length > streets.samples.length / 2;
+  const corners = getBoxCorners(frame);
+  return coversMostStreets ? [[...corners, corners[0]], ...rings] : rings;
+}
 
-  const rings = openChains.map((chain) => closeChain(chain, frame, origin));
-  return filledRad > Math.PI ? [...rings, getBoxCorners(frame)] : rings;
+function computeDataBox({ rings, openChains }: Outline, streets: StreetCoverage): Box {
+  return [...rings, ...openChains].map(computeBox).reduce(mergeBoxes, streets.box);
+}
+
+/** Returns the rings of an area whose `outline` leaves the extract. They end where the data ends. */
+export function closeClippedOutline(outline: Outline, streets: StreetCoverage): Chain[] {
+  const frame = computeDataBox(outline, streets);
+  const rings = outline.openChains.map((chain) => closeChain(chain, frame, getBoxCenter(frame)));
+  return selectSideWithFewerStreets([...rings, ...outline.rings], frame, streets);
 }
 
 /**
- * Returns the rings of the sea within `mapBox`. The sea is on the right of each of `openChains`.
- * The origin lies between their endpoints, so a single coast continues in its overall direction.
+ * Returns the rings of the sea within all of `mapBox`. The origin lies between the ends of
+ * `coastline`, so that beyond the data a coast continues in its overall direction.
  */
-export function closeCoastline(openChains: Chain[], mapBox: Box): Chain[] {
-  const frame = openChains.map(computeBox).reduce(mergeBoxes, mapBox);
-  const origin = getBoxCenter(computeBox(openChains.flatMap(getEndpoints)));
-  const endpoints = openChains.map(getEndpoints);
-  const firstStartRad = Math.min(...endpoints.map(([start]) => getAngleRad(origin, start)));
-  const firstEndRad = Math.min(...endpoints.map(([, end]) => getAngleRad(origin, end)));
-  // Clockwise along the frame, the sea begins at the end of a chain and stops at the next start.
-  const isLandDueWest = firstEndRad < firstStartRad;
+export function closeCoastline(coastline: Outline, streets: StreetCoverage, mapBox: Box): Chain[] {
+  const dataBox = computeDataBox(coastline, streets);
+  // A ray from an end inside dataBox could cross the town.
+  const chains = coastline.openChains.map((chain) => extendToEdge(chain, dataBox));
+  const endpointCenter = getBoxCenter(computeBox(chains.flatMap(getEndpoints)));
+  const origin = interpolatePoint(endpointCenter, getBoxCenter(dataBox), ORIGIN_INSET_SHARE);
 
-  const rings = openChains.map((chain) => closeChain(chain, frame, origin));
-  return isLandDueWest ? rings : [...rings, getBoxCorners(frame)];
+  const frame = mergeBoxes(dataBox, mapBox);
+  const rings = chains.map((chain) => closeChain(chain, frame, origin));
+  return selectSideWithFewerStreets([...rings, ...coastline.rings], frame, streets);
 }

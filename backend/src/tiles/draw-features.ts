@@ -27,7 +27,7 @@ function traceFeature({ context, address }: TileSurface, feature: MapFeature): v
 
 function drawFillLayer(surface: TileSurface, layer: FillLayer, features: MapFeature[]): void {
   const { context, address, colors } = surface;
-  if (address.zoom < layer.minZoom) return;
+  if (address.zoom < layer.minZoom || address.zoom > layer.maxZoom) return;
 
   context.fillStyle = colors[layer.color];
   for (const feature of features) {

@@ -1,7 +1,7 @@
 import type { OsmTags } from '../osm/extract';
 
 /** The tag values that select each kind. The first kind that matches applies. */
-export type KindRules<Kind extends string> = Record<Kind, Record<string, string[]>>;
+type KindRules<Kind extends string> = Record<Kind, Record<string, string[]>>;
 
 const AREA_RULES = {
   water: {
@@ -11,7 +11,7 @@ const AREA_RULES = {
     leisure: ['swimming_pool'],
   },
   pierArea: { man_made: ['pier', 'breakwater', 'groyne', 'quay'] },
-  square: { highway: ['pedestrian', 'footway'], place: ['square'], amenity: ['marketplace'] },
+  square: { highway: ['pedestrian', 'footway'], place: ['square'] },
   sand: { natural: ['beach', 'sand', 'shingle'] },
   pitch: { leisure: ['pitch', 'playground'] },
   park: {
@@ -25,6 +25,7 @@ const AREA_RULES = {
     natural: ['scrub', 'grassland', 'heath', 'wetland'],
     landuse: ['meadow', 'orchard', 'vineyard', 'allotments'],
   },
+  builtUp: { landuse: ['residential', 'commercial', 'retail', 'industrial'] },
 };
 
 const LINE_RULES = {

@@ -2,7 +2,7 @@ import { projectCoordinate, type MercatorPoint } from '@lookabout/domain';
 import type { OsmExtract, OsmNode, OsmRelation, OsmTags, OsmWay } from '../osm/extract';
 import { getWayLines, joinWays } from '../osm/geometry';
 import { computeBox, intersectsBox, mergeBoxes, type Box } from './boxes';
-import { closeClippedOutline, closeCoastline } from './close-outlines';
+import { closeClippedOutline, closeCoastline, type Outline } from './close-outlines';
 import {
   getAreaKind,
   getLevel,
@@ -12,7 +12,11 @@ import {
   type FeatureKind,
   type Level,
 } from './feature-kinds';
+import { computeStreetCoverage, type StreetCoverage } from './street-coverage';
 import { forEachInTimeSlices } from './time-slices';
+
+/** Kinds that lie apart from the streets, which `closeClippedOutline` relies on. */
+const CLOSABLE_KINDS: AreaKind[] = ['water', 'wood', 'park', 'meadow', 'sand'];
 
 export interface MapFeature {
   kind: FeatureKind;
@@ -21,11 +25,6 @@ export interface MapFeature {
   /** The parts of a line, or the rings of an area under the even-odd rule. */
   paths: MercatorPoint[][];
   box: Box;
-}
-
-interface Outline {
-  rings: MercatorPoint[][];
-  openChains: MercatorPoint[][];
 }
 
 function createFeature(kind: FeatureKind, tags: OsmTags, paths: MercatorPoint[][]): MapFeature {
@@ -79,34 +78,30 @@ function findAreaKind(element: OsmWay | OsmRelation): AreaKind | undefined {
 
 function buildLine(extract: OsmExtract, way: OsmWay): MapFeature | undefined {
   const kind = getLineKind(way.tags);
-  if (!kind || findAreaKind(way)) return undefined;
-  return createFeature(kind, way.tags, projectChain(extract, way.nodeIds));
+  return kind && createFeature(kind, way.tags, projectChain(extract, way.nodeIds));
 }
 
 function buildArea(
   extract: OsmExtract,
   element: OsmWay | OsmRelation,
-  extractBox: Box,
+  streets: StreetCoverage,
 ): MapFeature | undefined {
   const kind = findAreaKind(element);
   if (!kind) return undefined;
 
   const ways = getOutlineWays(extract, element);
   const presentWays = ways.filter((way) => way !== undefined);
-  const { rings, openChains } = assembleOutline(extract, presentWays);
-  const isComplete = ways.every((way) => way?.nodeIds.every((id) => extract.nodes.has(id)));
+  const outline = assembleOutline(extract, presentWays);
   // An open chain of a complete outline is a mapping error, and may be far from the extract's edge.
-  if (isComplete || kind === 'building') return createFeature(kind, element.tags, rings);
-
-  const clippedRings = closeClippedOutline(openChains, extractBox);
-  return createFeature(kind, element.tags, [...rings, ...clippedRings]);
+  const isComplete = ways.every((way) => way?.nodeIds.every((id) => extract.nodes.has(id)));
+  const needsClosing = !isComplete && CLOSABLE_KINDS.includes(kind);
+  const rings = needsClosing ? closeClippedOutline(outline, streets) : outline.rings;
+  return createFeature(kind, element.tags, rings);
 }
 
-function buildSea(extract: OsmExtract, mapBox: Box): MapFeature | undefined {
+function buildSea(extract: OsmExtract, streets: StreetCoverage, mapBox: Box): MapFeature {
   const ways = [...extract.ways.values()].filter((way) => way.tags.natural === 'coastline');
-  const { rings: islands, openChains } = assembleOutline(extract, ways);
-  if (islands.length + openChains.length === 0) return undefined;
-  return createFeature('sea', {}, [...closeCoastline(openChains, mapBox), ...islands]);
+  return createFeature('sea', {}, closeCoastline(assembleOutline(extract, ways), streets, mapBox));
 }
 
 /** Returns the lines and areas of `extract` that intersect `mapBox`, in Mercator units. */
@@ -116,16 +111,13 @@ export async function collectMapFeatures(extract: OsmExtract, mapBox: Box): Prom
     if (feature && intersectsBox(feature.box, mapBox)) features.push(feature);
   };
 
-  // Streets show where the data ends. Ferry routes and borders reach far beyond it.
-  let extractBox = computeBox([]);
-  await forEachInTimeSlices(extract.ways.values(), (way) => {
-    const line = buildLine(extract, way);
-    if (line && way.tags.highway) extractBox = mergeBoxes(extractBox, line.box);
-    addFeature(line);
-  });
-  await forEachInTimeSlices([...extract.ways.values(), ...extract.relations.values()], (element) =>
-    addFeature(buildArea(extract, element, extractBox)),
+  const streets = await computeStreetCoverage(extract);
+  await forEachInTimeSlices(extract.ways.values(), (way) =>
+    addFeature(buildArea(extract, way, streets) ?? buildLine(extract, way)),
   );
-  addFeature(buildSea(extract, mapBox));
+  await forEachInTimeSlices(extract.relations.values(), (relation) =>
+    addFeature(buildArea(extract, relation, streets)),
+  );
+  addFeature(buildSea(extract, streets, mapBox));
   return features;
 }

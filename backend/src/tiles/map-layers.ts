@@ -1,3 +1,4 @@
+import { MAX_TILE_ZOOM } from '@lookabout/domain';
 import type { AreaKind, FeatureKind, Level, LineKind } from './feature-kinds';
 import type { ColorRole } from './tile-colors';
 
@@ -13,6 +14,7 @@ interface BaseLayer {
 export interface FillLayer extends BaseLayer {
   type: 'fill';
   minZoom: number;
+  maxZoom: number;
 }
 
 export interface StrokeLayer extends BaseLayer {
@@ -47,14 +49,24 @@ const ROADS: [LineKind, ColorRole][] = [
   ['majorRoad', 'majorRoad'],
 ];
 
-const OUTLINE_WIDTHS_PX: WidthsPx = [0, 0, 0, 0, 0, 1.2];
+const TUNNEL_KINDS: LineKind[] = [
+  'pedestrianStreet',
+  'minorRoad',
+  'mediumRoad',
+  'majorRoad',
+  'railway',
+];
+const TUNNEL_WIDTH_SHARE = 0.4;
+
+const BUILDING_OUTLINE_WIDTHS_PX: WidthsPx = [0, 0, 0, 0, 0, 1.2];
+const SQUARE_OUTLINE_WIDTHS_PX: WidthsPx = [0, 0, 0, 2, 2, 2.5];
 const CASING_WIDTHS_PX: WidthsPx = [1.5, 1.5, 1.5, 2, 2, 2.5];
 const BRIDGE_CASING_WIDTHS_PX: WidthsPx = [2, 2, 2.5, 3, 4, 6];
 const FOOTBRIDGE_WIDTHS_PX: WidthsPx = [0, 0, 2, 4, 6, 9];
 const RAILWAY_DASH_WIDTHS_PX: WidthsPx = [0, 0, 0, 0, 1.5, 2];
 
 function createFill(kind: AreaKind, color: ColorRole, minZoom: number): FillLayer {
-  return { type: 'fill', kind, level: 'ground', color, minZoom };
+  return { type: 'fill', kind, level: 'ground', color, minZoom, maxZoom: MAX_TILE_ZOOM };
 }
 
 function createOutline(kind: AreaKind, color: ColorRole, widthsPx: WidthsPx): StrokeLayer {
@@ -70,11 +82,16 @@ function addDashes(layer: StrokeLayer, dashPx: number[]): StrokeLayer {
   return { ...layer, lineCap: 'butt', dashPx };
 }
 
+function createTunnel(kind: LineKind): StrokeLayer {
+  const widthsPx = LINE_WIDTHS_PX[kind].map((widthPx) => widthPx * TUNNEL_WIDTH_SHARE);
+  return addDashes({ ...createLine(kind, 'tunnel', 'tunnel'), widthsPx }, [14, 8]);
+}
+
 function createRoadCasings(level: Level): StrokeLayer[] {
   const isBridge = level === 'bridge';
   const casingWidthsPx = isBridge ? BRIDGE_CASING_WIDTHS_PX : CASING_WIDTHS_PX;
   return ROADS.map(([kind]) => ({
-    ...createLine(kind, level, 'casing'),
+    ...createLine(kind, level, kind === 'majorRoad' ? 'majorRoadCasing' : 'casing'),
     // A round cap would draw an arc across the road that continues on the ground.
     lineCap: isBridge ? 'butt' : 'round',
     widthsPx: LINE_WIDTHS_PX[kind].map((widthPx, index) =>
@@ -105,6 +122,7 @@ function createRailways(level: Level): StrokeLayer[] {
 
 /** In drawing order. A combination of kind and level that has no layer is not drawn. */
 export const MAP_LAYERS: (FillLayer | StrokeLayer)[] = [
+  { ...createFill('builtUp', 'builtUp', 12), maxZoom: 13 },
   createFill('meadow', 'meadow', 13),
   createFill('wood', 'wood', 12),
   createFill('park', 'park', 12),
@@ -117,13 +135,12 @@ export const MAP_LAYERS: (FillLayer | StrokeLayer)[] = [
   createFill('pierArea', 'land', 13),
   createLine('pier', 'ground', 'land'),
 
-  ...ROADS.slice(1).map(([kind]) => createLine(kind, 'tunnel', 'tunnel')),
-  addDashes(createLine('railway', 'tunnel', 'tunnel'), [10, 8]),
-  createOutline('square', 'casing', [0, 0, 0, 2, 2, 2.5]),
+  ...TUNNEL_KINDS.map(createTunnel),
+  createOutline('square', 'casing', SQUARE_OUTLINE_WIDTHS_PX),
   ...createRoadCasings('ground'),
   createFill('square', 'pedestrian', 15),
   createFill('building', 'building', 14),
-  createOutline('building', 'buildingOutline', OUTLINE_WIDTHS_PX),
+  createOutline('building', 'buildingOutline', BUILDING_OUTLINE_WIDTHS_PX),
   createLine('cityWall', 'ground', 'building'),
   addDashes(createLine('path', 'tunnel', 'path'), [4, 5]),
   ...createPaths('ground'),

@@ -1,7 +1,7 @@
 import { mixColors, parseColor, type ColorRole, type Rgb, type TileColors } from './tile-colors';
 
 /** Euclidean RGB distance. A smaller one gives smoother edges and larger files. */
-const MIN_BLEND_DISTANCE = 22;
+const MIN_BLEND_DISTANCE = 16;
 /** Coarse to fine, so that each pair of colours gets evenly spaced blends. */
 const BLEND_SHARES = [1 / 2, 1 / 4, 3 / 4, 1 / 8, 3 / 8, 5 / 8, 7 / 8];
 /** Antialiasing blends the other colours with these. */

@@ -10,16 +10,20 @@ export type ColorRole =
   | 'meadow'
   | 'pitch'
   | 'sand'
+  | 'builtUp'
   | 'building'
   | 'buildingOutline'
   | 'road'
   | 'majorRoad'
   | 'pedestrian'
   | 'casing'
+  | 'majorRoadCasing'
   | 'tunnel'
   | 'path'
   | 'railway'
   | 'label'
+  | 'roadHalo'
+  | 'majorRoadHalo'
   | 'districtLabel'
   | 'waterLabel'
   | 'parkLabel';
@@ -47,6 +51,7 @@ export function getTileColors(theme: ThemeName): TileColors {
   const { text, primary, success } = THEME_COLORS[theme];
   const yellow = CATEGORY_COLORS.sights;
   const isDark = theme === 'dark';
+  const majorRoad = isDark ? mixColors(road, label, 0.22) : mixColors(road, yellow, 0.28);
   return {
     land,
     water,
@@ -54,19 +59,23 @@ export function getTileColors(theme: ThemeName): TileColors {
     wood: mixColors(green, land, 0.2),
     meadow: mixColors(green, land, 0.55),
     pitch: mixColors(green, success, 0.07),
-    sand: mixColors(land, yellow, 0.14),
+    sand: isDark ? mixColors(building, yellow, 0.08) : mixColors(land, yellow, 0.12),
+    builtUp: mixColors(land, building, 0.6),
     building,
     buildingOutline: mixColors(building, isDark ? land : path, 0.55),
     road,
-    majorRoad: isDark ? mixColors(road, label, 0.22) : mixColors(road, yellow, 0.24),
+    majorRoad,
     pedestrian: isDark ? path : road,
-    casing: isDark ? land : mixColors(building, path, 0.55),
-    tunnel: mixColors(land, path, 0.35),
-    path: isDark ? road : path,
+    casing: isDark ? land : path,
+    majorRoadCasing: isDark ? land : mixColors(path, yellow, 0.35),
+    tunnel: mixColors(land, path, 0.7),
+    path: isDark ? road : mixColors(path, label, 0.08),
     railway: mixColors(land, label, 0.38),
     label,
+    roadHalo: isDark ? land : road,
+    majorRoadHalo: isDark ? land : majorRoad,
     districtLabel: mixColors(label, text, 0.55),
-    waterLabel: mixColors(label, primary, 0.45),
-    parkLabel: mixColors(label, success, isDark ? 0.4 : 0.7),
+    waterLabel: mixColors(label, primary, isDark ? 0.3 : 0.45),
+    parkLabel: mixColors(label, success, isDark ? 0.3 : 0.7),
   };
 }

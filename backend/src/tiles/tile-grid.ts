@@ -2,7 +2,7 @@ import { projectCoordinate, TILE_SIZE_PX, type Bounds } from '@lookabout/domain'
 import { scaleBox, type Box } from './boxes';
 
 /** Up to this zoom, a town may be smaller than the screen. */
-const MAX_WIDE_MARGIN_ZOOM = 14;
+const MAX_WIDE_MARGIN_ZOOM = 15;
 /** In tiles. The wide margin is half the screen of a large phone in portrait orientation. */
 const WIDE_MARGIN = { x: 1, y: 1.8 };
 const NARROW_MARGIN = { x: 0.5, y: 0.5 };

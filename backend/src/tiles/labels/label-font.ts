@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { createCanvas, GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
-import { openSync, type Font } from 'fontkit';
+import { create as parseFont, type Font } from 'fontkit';
 import type { OsmTags } from '../../osm/extract';
 import type { LabelStyle } from './label-styles';
 
@@ -17,7 +18,7 @@ const REFERENCE_FONT_SIZE_PX = 1000;
 const fonts = Object.entries(FONT_FILES).map(([family, specifier]) => {
   const filePath = createRequire(import.meta.url).resolve(specifier);
   GlobalFonts.registerFromPath(filePath, family);
-  const { characterSet } = openSync(filePath) as Font;
+  const { characterSet } = parseFont(readFileSync(filePath)) as Font;
   return { family, characters: new Set(String.fromCodePoint(...characterSet)) };
 });
 const measuringContext = createCanvas(1, 1).getContext('2d');

@@ -2,13 +2,14 @@ import { groupBy, MAX_TILE_ZOOM, projectCoordinate, type MercatorPoint } from '@
 import polylabel from 'polylabel';
 import type { OsmExtract, OsmNode, OsmWay } from '../../osm/extract';
 import { joinWays } from '../../osm/geometry';
+import { computeBox } from '../boxes';
 import { createKindMatcher, getLevel, getLineKind, type FeatureKind } from '../feature-kinds';
 import { projectChain, type MapFeature } from '../map-features';
 import { getWorldSizePx } from '../tile-grid';
 import { forEachInTimeSlices } from '../time-slices';
 import { selectLabelName, type LabelName } from './label-font';
 import { compareLabelKinds, type LabelKind } from './label-styles';
-import { Polyline } from './polyline';
+import { Polyline } from '../polyline';
 
 const ANCHOR_PRECISION = 4 / getWorldSizePx(MAX_TILE_ZOOM);
 
@@ -62,13 +63,21 @@ function buildNodeSources(node: OsmNode): LabelSource[] {
   return name ? [{ kind, name, geometry: projectCoordinate(node), size: null }] : [];
 }
 
+function computeBoxArea(ring: MercatorPoint[]): number {
+  const { minX, minY, maxX, maxY } = computeBox(ring);
+  return (maxX - minX) * (maxY - minY);
+}
+
 function buildAreaSources({ kind: featureKind, level, tags, paths }: MapFeature): LabelSource[] {
   const kind = AREA_LABEL_KINDS[featureKind];
   const name = kind && selectLabelName(tags);
   const hasCenterLine = tags.waterway === 'riverbank' || tags.water === 'river';
   if (!name || hasCenterLine || level === 'tunnel') return [];
 
-  const rings = paths.map((ring) => ring.map(({ x, y }): [number, number] => [x, y]));
+  // polylabel searches the box of the first ring only, and a relation lists its rings in any order.
+  const rings = paths
+    .toSorted((first, second) => computeBoxArea(second) - computeBoxArea(first))
+    .map((ring) => ring.map(({ x, y }): [number, number] => [x, y]));
   const anchor = polylabel(rings, ANCHOR_PRECISION);
   return [{ kind, name, geometry: { x: anchor[0], y: anchor[1] }, size: anchor.distance * 2 }];
 }

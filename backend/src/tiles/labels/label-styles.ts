@@ -1,3 +1,4 @@
+import { MAX_TILE_ZOOM } from '@lookabout/domain';
 import type { ColorRole } from '../tile-colors';
 
 export interface LabelStyle {
@@ -15,16 +16,21 @@ export interface LabelStyle {
 
 const STREET_STYLE: LabelStyle = {
   minZoom: 15,
-  maxZoom: 17,
-  fontSizePx: 20,
+  maxZoom: MAX_TILE_ZOOM,
+  fontSizePx: 21,
   letterSpacingPx: 0.2,
   isUppercase: false,
   color: 'label',
-  haloColor: 'land',
+  haloColor: 'roadHalo',
   repeatDistancePx: 620,
 };
 
-const SETTLEMENT_STYLE: LabelStyle = { ...STREET_STYLE, color: 'districtLabel', minZoom: 12 };
+const SETTLEMENT_STYLE: LabelStyle = {
+  ...STREET_STYLE,
+  color: 'districtLabel',
+  haloColor: 'land',
+  minZoom: 12,
+};
 
 const DISTRICT_STYLE: LabelStyle = {
   ...SETTLEMENT_STYLE,
@@ -52,8 +58,8 @@ export const LABEL_STYLES = {
   bay: { ...WATER_STYLE, minZoom: 14 },
   river: { ...WATER_STYLE, minZoom: 12, fontSizePx: 24, letterSpacingPx: 3 },
   water: { ...WATER_STYLE, minZoom: 13 },
-  majorRoad: { ...STREET_STYLE, minZoom: 14, fontSizePx: 21 },
-  mediumRoad: { ...STREET_STYLE, minZoom: 14, fontSizePx: 21 },
+  majorRoad: { ...STREET_STYLE, minZoom: 14, fontSizePx: 22, haloColor: 'majorRoadHalo' },
+  mediumRoad: { ...STREET_STYLE, minZoom: 14, fontSizePx: 22 },
   square: { ...STREET_STYLE, minZoom: 16 },
   pedestrianStreet: STREET_STYLE,
   minorRoad: STREET_STYLE,

@@ -9,7 +9,7 @@ import type { LabelSource } from './label-sources';
 import { LABEL_STYLES, type LabelStyle } from './label-styles';
 import { layOutAlongLine, listAnchorDistancesPx } from './line-layout';
 import { layOutAtPoint } from './point-layout';
-import { Polyline } from './polyline';
+import { Polyline } from '../polyline';
 
 interface Density {
   /** Radius around a glyph that other labels leave free. */
@@ -19,7 +19,7 @@ interface Density {
   minAreaSizePx: number;
 }
 
-const DEFAULT_DENSITY: Density = { glyphRadiusEm: 0.95, minShareOnLine: 1, minAreaSizePx: 48 };
+const DEFAULT_DENSITY: Density = { glyphRadiusEm: 0.95, minShareOnLine: 0.9, minAreaSizePx: 48 };
 /** No higher zoom can show a name that does not fit at this one. */
 const MAX_ZOOM_DENSITY: Density = { glyphRadiusEm: 0.6, minShareOnLine: 0.75, minAreaSizePx: 36 };
 

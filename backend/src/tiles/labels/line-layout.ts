@@ -1,13 +1,14 @@
 import { computeAngleDifference, toDegrees } from '@lookabout/domain';
 import type { Glyph } from './glyph';
 import type { MeasuredText } from './label-font';
-import type { Polyline } from './polyline';
+import type { Polyline } from '../polyline';
 
 const ANCHOR_STEP_PX = 24;
 /** A glyph follows the chord over twice this distance, which rounds off the corners of a way. */
 const SMOOTHING_RADIUS_PX = 20;
 const MAX_GLYPH_TURN_DEG = 14;
 const MAX_TOTAL_TURN_DEG = 65;
+const MIN_SPACING_SHARE = 0.92;
 
 /**
  * Returns the distances along a line of `lengthPx` at which a text of `widthPx` can be centred,
@@ -24,7 +25,7 @@ export function listAnchorDistancesPx(lengthPx: number, widthPx: number): number
   return distancesPx;
 }
 
-function isLegible(glyphs: Glyph[]): boolean {
+function isWithinTurnLimits(glyphs: Glyph[]): boolean {
   const turnsDeg = glyphs
     .slice(1)
     .map((glyph, index) =>
@@ -34,6 +35,15 @@ function isLegible(glyphs: Glyph[]): boolean {
     turnsDeg.every((turnDeg) => turnDeg <= MAX_GLYPH_TURN_DEG) &&
     turnsDeg.reduce((sumDeg, turnDeg) => sumDeg + turnDeg, 0) <= MAX_TOTAL_TURN_DEG
   );
+}
+
+/** Smoothing a zigzag moves glyphs closer together than the font spaces them. */
+function hasOverlappingGlyphs(glyphs: Glyph[], { characters }: MeasuredText): boolean {
+  return glyphs.slice(1).some((glyph, index) => {
+    const spacingPx = Math.hypot(glyph.x - glyphs[index].x, glyph.y - glyphs[index].y);
+    const fontSpacingPx = characters[index + 1].centerPx - characters[index].centerPx;
+    return spacingPx < fontSpacingPx * MIN_SPACING_SHARE;
+  });
 }
 
 /**
@@ -61,5 +71,5 @@ export function layOutAlongLine(
       angleDeg: toDegrees(Math.atan2(after.y - before.y, after.x - before.x)),
     };
   });
-  return isLegible(glyphs) ? glyphs : undefined;
+  return isWithinTurnLimits(glyphs) && !hasOverlappingGlyphs(glyphs, text) ? glyphs : undefined;
 }

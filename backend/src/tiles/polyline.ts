@@ -1,5 +1,13 @@
 import type { MercatorPoint } from '@lookabout/domain';
 
+export function interpolatePoint(
+  from: MercatorPoint,
+  to: MercatorPoint,
+  share: number,
+): MercatorPoint {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
 /** A line of at least two points that is addressed by the distance from its start. */
 export class Polyline {
   readonly length: number;
@@ -20,10 +28,9 @@ export class Polyline {
   /** Extrapolates the first or last segment for a `distance` outside [0, `length`]. */
   getPointAt(distance: number): MercatorPoint {
     const index = this.findSegmentIndex(distance);
-    const [from, to] = [this.points[index], this.points[index + 1]];
     const segmentLength = this.distances[index + 1] - this.distances[index];
     const share = segmentLength === 0 ? 0 : (distance - this.distances[index]) / segmentLength;
-    return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+    return interpolatePoint(this.points[index], this.points[index + 1], share);
   }
 
   private findSegmentIndex(distance: number): number {
