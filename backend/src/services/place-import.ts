@@ -3,8 +3,9 @@ import type { Database, QueryExecutor } from '../core/database';
 import { InvalidInputError } from '../core/errors';
 import { listColumns, suggestMapping } from '../spreadsheets/column-mapping';
 import { isPlaceHeader } from '../spreadsheets/header-matching';
-import { readPlaceRows, type PlaceRow } from '../spreadsheets/place-rows';
+import { readPlaceRows } from '../spreadsheets/place-rows';
 import { readTable, type ImportFile } from '../spreadsheets/read-table';
+import type { Table } from '../spreadsheets/table';
 import { ensureBuiltInCategories } from './category-records';
 import { writeContent } from './content-transaction';
 import { loadImportContext, planRows } from './place-import-plan';
@@ -18,7 +19,7 @@ export interface PlaceImportResult {
 }
 
 interface PlaceFile extends FileLayout {
-  rows: PlaceRow[];
+  table: Table;
 }
 
 async function readPlaceFile(file: ImportFile, options: PlaceImportOptions): Promise<PlaceFile> {
@@ -26,7 +27,7 @@ async function readPlaceFile(file: ImportFile, options: PlaceImportOptions): Pro
   const columns = listColumns(table);
   const mapping = suggestMapping(columns, options.mapping);
   if (table.rows.length === 0) throw new InvalidInputError('The file has no rows with places.');
-  return { columns, mapping, sheetName: table.sheetName, rows: readPlaceRows(table, mapping) };
+  return { columns, mapping, sheetName: table.sheetName, table };
 }
 
 async function planImport(
@@ -35,7 +36,8 @@ async function planImport(
   options: PlaceImportOptions,
 ): Promise<PlaceImportResult> {
   const context = await loadImportContext(executor, options.defaultCategoryId);
-  const plannedRows = await planRows(placeFile.rows, context);
+  const rows = readPlaceRows(placeFile.table, placeFile.mapping, context.countryCode);
+  const plannedRows = await planRows(rows, context);
   return {
     report: createImportReport(placeFile, plannedRows, context),
     records: [...new Set(plannedRows.flatMap(({ record }) => record ?? []))],

@@ -7,7 +7,7 @@ const INLINE_TAGS =
   /<\/?(a|b|i|u|em|strong|span|font|small|su[bp]|img|li|t[rdh]|tbody)(\s[^<>=]*=[^<>]*)?>/gi;
 
 const INVISIBLE_CHARACTERS = /(?!\s)\p{Cc}|[\u00ad\u200b\ufeff]/gu;
-const EMPTY_VALUE_PATTERN = /^([-–—]+|#?n\/a|null)$/i;
+const EMPTY_VALUE_PATTERN = /^([-–—]+|#?n\/a|null|#(ref!|value!|div\/0!|name\?))$/i;
 
 /** Returns the plain text of a cell that was typed by hand or exported from a web system. */
 export function cleanText(cell: string): string {

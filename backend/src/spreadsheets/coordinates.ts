@@ -3,8 +3,9 @@ const MINUTES_PER_DEGREE = 60;
 const SECONDS_PER_MINUTE = 60;
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(E[+-]?\d+)?$/;
+/** Applies to NFKC in upper case, which turns º into O and ″ into ′′. */
 const SEXAGESIMAL_PATTERN =
-  /^(?<prefix>[NSEW-]?)(?<degrees>[\d.]+)(?:[°º](?:(?<minutes>[\d.]+)['′’](?:(?<seconds>[\d.]+)(?:["″”]|'')?)?)?)?(?<suffix>[NSEW]?)$/;
+  /^(?<prefix>[NSEW-]?)(?<degrees>[\d.]+)(?:[°O](?:(?<minutes>[\d.]+)['′’](?:(?<seconds>[\d.]+)(?:["”]|['′]{2})?)?)?)?(?<suffix>[NSEW]?)$/;
 const WKT_POINT_PATTERN = /^(?:SRID=4326;)?(?:MULTI)?POINT ?Z? ?\(+ ?(?<lon>\S+) +(?<lat>[^\s)]+)/i;
 
 /** In the order in which they are tried; a comma may also be a decimal comma. */
@@ -21,7 +22,12 @@ const PAIR_SEPARATORS = [
 /** Reads "49.41", "49,41", "3.7° W" and "49°24'36"N". Returns NaN for any other text. */
 export function parseDegrees(text: string): number {
   if (text.length > MAX_TEXT_LENGTH || /\d\s+\d/.test(text)) return NaN;
-  const compactText = text.replace(/\s/g, '').replace(/[−–]/, '-').replace(',', '.').toUpperCase();
+  const compactText = text
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/[−–]/, '-')
+    .replace(',', '.')
+    .toUpperCase();
   // Adding 0 turns -0, which PostgreSQL would return as 0, into 0.
   if (DECIMAL_PATTERN.test(compactText)) return Number(compactText) + 0;
 

@@ -12,5 +12,6 @@ export function decodeText(bytes: Buffer): string {
     maxBytes: MAX_IMPORT_BYTE_SIZE,
   });
   if (!encoding) throw new InvalidInputError('The file cannot be read as text. Save it as UTF-8.');
-  return iconv.decode(bytes, encoding);
+  // "UTF-8-SIG" is the detector's name for UTF-8 with a byte order mark, which iconv removes.
+  return iconv.decode(bytes, encoding.replace('-SIG', ''));
 }

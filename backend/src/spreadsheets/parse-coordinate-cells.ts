@@ -6,21 +6,16 @@ import {
 } from '@lookabout/domain';
 import { parseDegrees } from './coordinates';
 import { parseCell } from './parse-cell';
-import { createExcerpt, mergeParsedCells, type ParsedCells } from './parsed-cells';
+import { mergeParsedCells, type ParsedCells } from './parsed-cells';
 import type { PlaceCells } from './place-cells';
 
 /** Spreadsheet programs round numbers to 15 digits or fewer, which must not count as a move. */
 const MIN_MOVE_DISTANCE_M = 0.01;
+const MISSING_COORDINATE_MESSAGE =
+  'The row needs a latitude and a longitude, or the ID of a place that is in the guide.';
 
 function rejectCoordinate(message: string, field: 'lat' | 'lon' = 'lat'): ParsedCells {
   return { errors: [{ field, message }] };
-}
-
-function describeMissingCoordinate({ id, osmId }: PlaceCells): string {
-  const rowId = osmId || id;
-  return rowId
-    ? `No place has the ID "${createExcerpt(rowId)}", and a new place needs a latitude and a longitude.`
-    : 'A new place needs a latitude and a longitude.';
 }
 
 /** A missing or unreadable value is NaN. */
@@ -35,7 +30,7 @@ export function parseCoordinateCells(
   bounds: Bounds | null,
 ): ParsedCells {
   if (!cells.lat && !cells.lon) {
-    return storedCoordinate ? {} : rejectCoordinate(describeMissingCoordinate(cells));
+    return storedCoordinate ? {} : rejectCoordinate(MISSING_COORDINATE_MESSAGE);
   }
 
   const { lat, lon } = readCoordinate(cells);

@@ -11,6 +11,9 @@ import type { Table } from './table';
 
 const MULTILINE_FIELDS: ImportField[] = ['description', 'keywords', 'hours', 'hoursText'];
 
+/** Countries that write "12 High Street". Until the town has a country, the column order decides. */
+const NUMBER_FIRST_COUNTRIES = 'AU CA FR GB IE IN LU MC MY NZ PH SG US ZA'.split(' ');
+
 type MappedCells = Partial<Record<ImportField, string>>;
 
 export interface PlaceRow {
@@ -80,13 +83,19 @@ function cleanCell(field: ImportField, cell: string): string {
 }
 
 /** Rewrites each row of `table` in the columns of an export. */
-export function readPlaceRows({ headers, rows }: Table, mapping: ColumnMapping): PlaceRow[] {
+export function readPlaceRows(
+  { headers, rows }: Table,
+  mapping: ColumnMapping,
+  countryCode: string | null,
+): PlaceRow[] {
   const getColumnIndex = (field: ImportField): number => headers.indexOf(mapping[field] ?? '');
   const columns = IMPORT_FIELDS.map((field) => ({ field, index: getColumnIndex(field) })).filter(
     ({ index }) => index >= 0,
   );
   const isExport = hasExportHeaders(headers);
-  const isNumberFirst = getColumnIndex('houseNumber') < getColumnIndex('street');
+  const isNumberFirst = countryCode
+    ? NUMBER_FIRST_COUNTRIES.includes(countryCode)
+    : getColumnIndex('houseNumber') < getColumnIndex('street');
   const isLonFirst = isLongitudeFirst(mapping.coordinates ?? '');
 
   const composeCells = (cells: MappedCells): PlaceCells => ({

@@ -31,7 +31,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new InvalidInputError(`The file is not valid JSON: ${(error as SyntaxError).message}`);
+    const reason = (error as SyntaxError).message.replace(/\s+/g, ' ');
+    throw new InvalidInputError(`The file is not valid JSON: ${reason}`);
   }
 }
 

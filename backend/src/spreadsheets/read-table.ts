@@ -16,7 +16,9 @@ export async function readTable(
   { name, bytes }: ImportFile,
   isKnownHeader: HeaderPredicate,
 ): Promise<Table> {
+  if (bytes.length === 0) throw new InvalidInputError('The file is empty.');
   assertFileSize(bytes.length);
+
   switch (extname(name).toLowerCase()) {
     case '.csv':
     case '.tsv':
