@@ -1,7 +1,8 @@
 import type { Database } from '../core/database';
 import { createHoursConverter } from '../osm/hours/hours-converter';
+import { forEachInTimeSlices } from '../tiles/time-slices';
 import { writeContent } from './content-transaction';
-import { loadPlaceRecords, savePlaceRecords } from './place-records';
+import { loadPlaceRecords, savePlaceRecords, type PlaceRecord } from './place-records';
 import { findTown } from './town-settings';
 
 /**
@@ -11,12 +12,11 @@ import { findTown } from './town-settings';
 export function renewSpecialHours(database: Database, now: Date): Promise<void> {
   return writeContent(database, async (change) => {
     const convertHours = createHoursConverter(await findTown(change.transaction), now);
-    const records = await loadPlaceRecords(change.transaction);
-    const renewedRecords = records.flatMap((record) =>
-      record.hoursExpression && !record.deleted
-        ? { ...record, ...convertHours(record.hoursExpression) }
-        : [],
-    );
+    const renewedRecords: PlaceRecord[] = [];
+    await forEachInTimeSlices(await loadPlaceRecords(change.transaction), (record) => {
+      if (record.hoursExpression === null || record.deleted) return;
+      renewedRecords.push({ ...record, ...convertHours(record.hoursExpression) });
+    });
     await savePlaceRecords(change, renewedRecords);
   });
 }

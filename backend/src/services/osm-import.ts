@@ -47,7 +47,7 @@ export async function importOsmExtract(
   const bounds = options.bounds ?? computeDefaultBounds(extract);
 
   reportStage('Finding places');
-  const places = extractPlaces(extract, bounds, { countryCode, region });
+  const places = await extractPlaces(extract, bounds, { countryCode, region });
   if (places.length === 0) {
     const { west, south, east, north } = bounds;
     throw new InvalidInputError(

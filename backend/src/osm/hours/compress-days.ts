@@ -4,11 +4,19 @@ import {
   groupBy,
   type Schedule,
   type SpecialInterval,
+  type TimeInterval,
 } from '@lookabout/domain';
-import type { DayHours } from './evaluate-expression';
 
 const DAYS_PER_WEEK = 7;
 const CLOSED = { opens: null, closes: null };
+
+export interface DayHours {
+  date: string;
+  /** The intervals that open on `date`. */
+  intervals: TimeInterval[];
+}
+
+type HolidayNameResolver = (day: DayHours) => string | undefined;
 
 function getHoursKey(day: DayHours): string {
   return day.intervals.map(formatInterval).join();
@@ -36,17 +44,17 @@ function groupSpecialDays(days: DayHours[], week: DayHours[]): DayHours[][] {
   return groups.filter((group) => group.length > 0);
 }
 
-function toSpecialHours(days: DayHours[]): SpecialInterval[] {
+function toSpecialHours(days: DayHours[], getHolidayName: HolidayNameResolver): SpecialInterval[] {
   const [{ date: startDate, intervals }] = days;
   const endDate = days[days.length - 1].date;
-  const holidayNames = new Set(days.map((day) => day.holidayName));
-  const note = holidayNames.has(null) ? null : [...holidayNames].join(', ');
+  const holidayNames = new Set(days.map(getHolidayName));
+  const note = holidayNames.has(undefined) ? null : [...holidayNames].join(', ');
   const rows = intervals.length > 0 ? intervals : [CLOSED];
   return rows.map((times) => ({ startDate, endDate, ...times, note }));
 }
 
 /** Expresses consecutive `days` as their most common week and the date ranges that differ from it. */
-export function compressDays(days: DayHours[]): Schedule {
+export function compressDays(days: DayHours[], getHolidayName: HolidayNameResolver): Schedule {
   const week = findMostCommonWeek(days);
   return {
     openingHours: week
@@ -54,6 +62,8 @@ export function compressDays(days: DayHours[]): Schedule {
         intervals.map((interval) => ({ weekday: getWeekday(date), ...interval, note: null })),
       )
       .sort((a, b) => a.weekday - b.weekday),
-    specialHours: groupSpecialDays(days, week).flatMap(toSpecialHours),
+    specialHours: groupSpecialDays(days, week).flatMap((group) =>
+      toSpecialHours(group, getHolidayName),
+    ),
   };
 }

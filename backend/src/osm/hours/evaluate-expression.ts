@@ -1,5 +1,13 @@
-import { addDays, getDatePart, getTimePart, groupBy, type TimeInterval } from '@lookabout/domain';
+import {
+  addDays,
+  getDatePart,
+  getTimePart,
+  groupBy,
+  type Schedule,
+  type TimeInterval,
+} from '@lookabout/domain';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
+import { compressDays, type DayHours } from './compress-days';
 
 /** Selects the public and school holidays. */
 export interface HolidayRegion {
@@ -8,24 +16,22 @@ export interface HolidayRegion {
   region: string | null;
 }
 
-export interface DayHours {
-  date: string;
-  /** The intervals that open on `date`. */
-  intervals: TimeInterval[];
-  holidayName: string | null;
+interface Period {
+  start: Date;
+  end: Date;
 }
 
 const DAY_MS = 86_400_000;
 const DAYS_PER_WEEK = 7;
 const MAX_EXPRESSION_LENGTH = 1000;
 const COMMENT_OR_SOLAR_TIME = /"|sunrise|sunset|dawn|dusk/;
+/** "9:00-5:00" may end in the afternoon; "17:00-3:00" cannot. */
+const MORNING_TO_SINGLE_DIGIT_HOUR = /(?<![\d:.])(0?\d|1[0-2])([:.]\d\d)?\s*[-–]\s*[1-9](?!\d)/;
 
 /** Warnings with which the library reports that it had to guess what the author meant. */
 const AMBIGUITY_WARNINGS = new Set([
   // "19:00-02:00; Mo off" would close on Sunday at 24:00 and open on Tuesday at 00:00.
   'additional_rule_separator_not_used_after_time_wrapping_midnight',
-  // "9:00-5:00"
-  'ambiguous_single_digit_hour',
   'ambiguous_word',
   'interpreted_as_year',
   // "Fr Sa 11:30-01:00"
@@ -63,15 +69,32 @@ function toLibraryLocation(holidayRegion: HolidayRegion | null): nominatim_objec
   return { lat: 0, lon: 0, address };
 }
 
-function isExact(hours: OpeningHours): boolean {
-  return (
-    !hours.getStructuredWarnings().some(({ type }) => AMBIGUITY_WARNINGS.has(type)) &&
-    !COMMENT_OR_SOLAR_TIME.test(hours.prettifyValue())
-  );
+function isExact(hours: OpeningHours, expression: string): boolean {
+  const isAmbiguous = hours
+    .getStructuredWarnings()
+    .some(({ type }: { type: string }) =>
+      type === 'ambiguous_single_digit_hour'
+        ? MORNING_TO_SINGLE_DIGIT_HOUR.test(expression)
+        : AMBIGUITY_WARNINGS.has(type),
+    );
+  return !isAmbiguous && !COMMENT_OR_SOLAR_TIME.test(hours.prettifyValue());
+}
+
+/** Returns null if the state is unknown at any time, as it is during an open end. */
+function listOpenPeriods(hours: OpeningHours, from: Date, to: Date): Period[] | null {
+  const periods: Period[] = [];
+  for (const [start, end, isUnknown] of hours.getOpenIntervals(from, to)) {
+    if (isUnknown) return null;
+    // The library splits a period where a holiday begins or ends.
+    const previous = periods.at(-1);
+    if (previous?.end.getTime() === start.getTime()) previous.end = end;
+    else periods.push({ start, end });
+  }
+  return periods;
 }
 
 /** A period of less than 24 hours is one interval; a longer one is split at midnight. */
-function splitPeriod(start: Date, end: Date): (TimeInterval & { date: string })[] {
+function splitPeriod({ start, end }: Period): (TimeInterval & { date: string })[] {
   const date = getDatePart(start.toISOString());
   const opens = getTimePart(start.toISOString());
   const midnight = new Date(Date.parse(date) + DAY_MS);
@@ -79,47 +102,42 @@ function splitPeriod(start: Date, end: Date): (TimeInterval & { date: string })[
   if (end.getTime() - start.getTime() < DAY_MS) {
     return [{ date, opens, closes: getTimePart(end.toISOString()) }];
   }
-  return [{ date, opens, closes: '24:00' }, ...splitPeriod(midnight, end)];
+  return [{ date, opens, closes: '24:00' }, ...splitPeriod({ start: midnight, end })];
 }
 
-function listDayHours(hours: OpeningHours, dates: string[]): DayHours[] | null {
+function buildSchedule(hours: OpeningHours, dates: string[]): Schedule | null {
   // The margins complete the overnight intervals at both ends.
-  const periods = hours.getOpenIntervals(
-    new Date(addDays(dates[0], -1)),
-    new Date(addDays(dates[dates.length - 1], 2)),
-  );
-  if (periods.length === 0 || periods.some(([, , isUnknown]) => isUnknown)) return null;
+  const from = new Date(addDays(dates[0], -2));
+  const to = new Date(addDays(dates[dates.length - 1], 2));
+  const periods = listOpenPeriods(hours, from, to);
+  if (!periods?.length) return null;
 
-  const intervalsByDate = groupBy(
-    periods.flatMap(([start, end]) => splitPeriod(start, end)),
-    ({ date }) => date,
-  );
-  return dates.map((date) => {
-    const intervals = (intervalsByDate.get(date) ?? []).map(({ opens, closes }) => ({
-      opens,
-      closes,
-    }));
-    // An exact expression has no comment of its own, so a comment is the name of a holiday.
-    const holidayName = hours.getComment(new Date(`${date}T${intervals.at(0)?.opens ?? '12:00'}Z`));
-    return { date, intervals, holidayName: holidayName ?? null };
-  });
+  const intervalsByDate = groupBy(periods.flatMap(splitPeriod), ({ date }) => date);
+  const days = dates.map((date) => ({
+    date,
+    intervals: (intervalsByDate.get(date) ?? []).map(({ opens, closes }) => ({ opens, closes })),
+  }));
+  // An exact expression has no comment of its own, so a comment is the name of a holiday.
+  const getHolidayName = ({ date, intervals }: DayHours): string | undefined =>
+    hours.getComment(new Date(`${date}T${intervals.at(0)?.opens ?? '12:00'}Z`));
+  return compressDays(days, getHolidayName);
 }
 
 /**
- * Returns the hours of the OSM `opening_hours` `expression` on the consecutive `dates`, or only on
- * the first seven if every week is the same. Returns null unless fixed times express it exactly.
+ * Returns a schedule that equals the OSM `opening_hours` `expression` on the consecutive `dates`.
+ * Returns null if fixed times cannot express it exactly, or if it is never open.
  */
 export function evaluateExpression(
   expression: string,
   holidayRegion: HolidayRegion | null,
   dates: string[],
-): DayHours[] | null {
+): Schedule | null {
   if (expression.length > MAX_EXPRESSION_LENGTH) return null;
   try {
     return runInUtc(() => {
       const hours = new OpeningHours(expression, toLibraryLocation(holidayRegion));
-      if (!isExact(hours)) return null;
-      return listDayHours(hours, hours.isWeekStable() ? dates.slice(0, DAYS_PER_WEEK) : dates);
+      if (!isExact(hours, expression)) return null;
+      return buildSchedule(hours, hours.isWeekStable() ? dates.slice(0, DAYS_PER_WEEK) : dates);
     });
   } catch {
     // The library throws for invalid syntax and for holidays that it has no dates for.

@@ -1,5 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
 import { addDays, type Schedule } from '@lookabout/domain';
-import { compressDays } from './compress-days';
 import { evaluateExpression, type HolidayRegion } from './evaluate-expression';
 
 /** The hours fields of a place. */
@@ -35,9 +35,9 @@ export function createHoursConverter(
   const hoursByExpression = new Map<string, PlaceHours>();
 
   const convertExpression = (expression: string | null): PlaceHours => {
-    const days = expression && evaluateExpression(expression, holidayRegion, dates);
-    return days
-      ? { ...compressDays(days), hoursText: null, hoursExpression: expression }
+    const schedule = expression && evaluateExpression(expression, holidayRegion, dates);
+    return schedule
+      ? { ...schedule, hoursText: null, hoursExpression: expression }
       : { openingHours: [], specialHours: [], hoursText: expression, hoursExpression: expression };
   };
 
@@ -48,18 +48,17 @@ export function createHoursConverter(
   };
 }
 
-function countPublicHolidays(holidayRegion: HolidayRegion): number {
-  const days = evaluateExpression('PH 00:00-24:00', holidayRegion, listWindowDates(new Date()));
-  return days?.filter((day) => day.intervals.length > 0).length ?? 0;
+function getPublicHolidays(holidayRegion: HolidayRegion): Schedule | null {
+  return evaluateExpression('PH 00:00-24:00', holidayRegion, listWindowDates(new Date()));
 }
 
 /** The library ignores a region that it does not know. Returns a warning for the operator, or null. */
 export function getHolidayWarning({ countryCode, region }: HolidayRegion): string | null {
-  const holidayCount = countPublicHolidays({ countryCode, region });
-  if (holidayCount === 0) {
+  const holidays = getPublicHolidays({ countryCode, region });
+  if (!holidays) {
     return `No public holidays are known for ${region ?? countryCode}, so hours that mention them are shown as written. Check the country and the region.`;
   }
-  if (region && holidayCount === countPublicHolidays({ countryCode, region: null })) {
+  if (region && isDeepStrictEqual(holidays, getPublicHolidays({ countryCode, region: null }))) {
     return `No regional holidays are known for "${region}", so only the national ones apply. If it has any, give its ISO 3166-2 code.`;
   }
   return null;

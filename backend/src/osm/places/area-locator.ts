@@ -1,4 +1,10 @@
-import { computeDistanceM, toRadians, type Coordinate } from '@lookabout/domain';
+import {
+  computeBounds,
+  computeDistanceM,
+  createPlane,
+  projectOntoPolyline,
+  type Coordinate,
+} from '@lookabout/domain';
 import type { OsmExtract, OsmNode } from '../extract';
 import { getWayLines } from '../geometry';
 import { isWalkableWay } from '../graph/walkable-ways';
@@ -19,15 +25,6 @@ function interpolateSegment([from, to]: Segment, fraction: number): Coordinate {
     lat: from.lat + (to.lat - from.lat) * fraction,
     lon: from.lon + (to.lon - from.lon) * fraction,
   };
-}
-
-function computeSegmentDistanceM(point: Coordinate, segment: Segment): number {
-  const [from, to] = segment;
-  const lonScale = Math.cos(toRadians(point.lat));
-  const [east, north] = [(to.lon - from.lon) * lonScale, to.lat - from.lat];
-  const dotProduct = (point.lon - from.lon) * lonScale * east + (point.lat - from.lat) * north;
-  const fraction = dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (east ** 2 + north ** 2));
-  return computeDistanceM(point, interpolateSegment(segment, fraction));
 }
 
 function sampleSegment(segment: Segment): Coordinate[] {
@@ -52,10 +49,11 @@ export function createAreaLocator(extract: OsmExtract): (outline: OsmNode[][]) =
   const searchSegments = createSpatialSearch(waySegments, (segment) => segment);
 
   const findNearestToWay = (points: Coordinate[]): Coordinate => {
+    const { toPlanePoint } = createPlane(computeBounds(points));
     let nearest = { point: points[0], distanceM: MAX_WAY_DISTANCE_M };
     for (const point of points) {
       for (const segment of searchSegments([point], nearest.distanceM)) {
-        const distanceM = computeSegmentDistanceM(point, segment);
+        const { distanceM } = projectOntoPolyline(segment.map(toPlanePoint), toPlanePoint(point));
         if (distanceM < nearest.distanceM) nearest = { point, distanceM };
       }
     }

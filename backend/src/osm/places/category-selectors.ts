@@ -30,7 +30,7 @@ export const SELECTORS_BY_CATEGORY_ID: Record<BuiltInSubCategoryId, string[]> = 
   artwork: ['tourism=artwork'],
   park: ['leisure=park|garden'],
   beach: ['natural=beach', 'leisure=beach_resort'],
-  square: ['place=square'],
+  square: ['place=square', 'highway=pedestrian area=yes !amenity'],
 
   station: ['railway=station|halt', 'aerialway=station'],
   'tram-stop': ['railway=tram_stop', 'public_transport=platform tram name'],
@@ -50,7 +50,10 @@ export const SELECTORS_BY_CATEGORY_ID: Record<BuiltInSubCategoryId, string[]> = 
   'tourist-info': ['tourism=information information=office|visitor_centre'],
   'drinking-water': ['amenity=drinking_water !drinking_water=no'],
   playground: ['leisure=playground'],
-  theatre: ['amenity=theatre|arts_centre|concert_hall|events_venue|conference_centre|casino'],
+  theatre: [
+    'amenity=theatre|arts_centre|concert_hall|events_venue|conference_centre',
+    'amenity=casino !tourism',
+  ],
   cinema: ['amenity=cinema'],
   hospital: ['amenity=hospital', 'healthcare=hospital'],
   dentist: ['amenity=dentist', 'healthcare=dentist'],

@@ -27,7 +27,6 @@ const CATEGORY_IDS_WITH_OPTIONAL_NAME = new Set<BuiltInSubCategoryId>([
   'atm',
   'pharmacy',
   'post-office',
-  'tourist-info',
   'drinking-water',
   'playground',
   'viewpoint',
@@ -55,6 +54,9 @@ const isExcluded = createTagFilter(
   'memorial=stolperstein|plaque',
   'memorial:type=stolperstein|plaque|plate',
   'historic=boundary_stone|milestone|wayside_cross|wayside_shrine',
+  // Routes and railway operating sites have no single position.
+  'type=route',
+  'type=site railway',
   // Enclosures and rides are parts of a zoo or a theme park.
   'attraction=animal|amusement_ride|carousel|roller_coaster|water_slide',
 );

@@ -1,9 +1,11 @@
 import { containsCoordinate, type Bounds, type Coordinate, type Place } from '@lookabout/domain';
+import { forEachInTimeSlices } from '../../tiles/time-slices';
 import type { OsmExtract, OsmTags } from '../extract';
 import type { HolidayRegion } from '../hours/evaluate-expression';
 import { createHoursConverter, type PlaceHours } from '../hours/hours-converter';
 import { createAddressResolver } from './address-resolver';
 import { createAreaLocator } from './area-locator';
+import { dropNestedParts } from './drop-nested-parts';
 import { groupDuplicates, isStop } from './group-duplicates';
 import { isPoint, listPlaceCandidates, type PlaceCandidate } from './place-candidates';
 import { readPlaceDetails, type PlaceDetails } from './place-details';
@@ -31,11 +33,11 @@ function mergeTags(copies: PlaceCandidate[]): OsmTags {
 }
 
 /** Returns the places of `extract` within `bounds`, each once. */
-export function extractPlaces(
+export async function extractPlaces(
   extract: OsmExtract,
   bounds: Bounds,
   holidayRegion: HolidayRegion,
-): OsmPlace[] {
+): Promise<OsmPlace[]> {
   const locateArea = createAreaLocator(extract);
   const resolveAddress = createAddressResolver(extract, holidayRegion.countryCode);
   const convertHours = createHoursConverter(holidayRegion);
@@ -62,7 +64,8 @@ export function extractPlaces(
   const candidates = listPlaceCandidates(extract).filter(({ lines }) =>
     lines.flat().some((node) => containsCoordinate(bounds, node)),
   );
-  return groupDuplicates(candidates)
-    .map(buildPlace)
-    .filter((place) => containsCoordinate(bounds, place.fields));
+  const groups = groupDuplicates(dropNestedParts(candidates));
+  const places: OsmPlace[] = [];
+  await forEachInTimeSlices(groups, (group) => places.push(buildPlace(group)));
+  return places.filter((place) => containsCoordinate(bounds, place.fields));
 }

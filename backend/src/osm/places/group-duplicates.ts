@@ -14,8 +14,11 @@ export function isStop(candidate: PlaceCandidate): boolean {
   return STOP_CATEGORY_IDS.has(candidate.categoryId);
 }
 
-function getNameKey({ tags }: PlaceCandidate): string {
-  return normalizeSearchText(getPlaceName(tags)).replaceAll(' ', '');
+/** Returns the names of `candidate` without case, accents, punctuation and spaces. */
+function listNameKeys({ tags }: PlaceCandidate): string[] {
+  return [getPlaceName(tags), tags.short_name, tags.official_name]
+    .map((name) => normalizeSearchText(name ?? '').replaceAll(' ', ''))
+    .filter(Boolean);
 }
 
 function getDuplicateDistanceM(candidate: PlaceCandidate): number {
@@ -35,10 +38,11 @@ function isSameKind(a: PlaceCandidate, b: PlaceCandidate): boolean {
   return a.parentCategoryId === 'sights' || isPoint(a) !== isPoint(b);
 }
 
-/** Named before unnamed, then the more specific category, then the more detailed element. */
+/** Named before unnamed, then the Wikidata item, the more specific category, the more tags. */
 function compareCandidates(a: PlaceCandidate, b: PlaceCandidate): number {
   return (
     Number(getPlaceName(b.tags) !== '') - Number(getPlaceName(a.tags) !== '') ||
+    Number('wikidata' in b.tags) - Number('wikidata' in a.tags) ||
     a.precedence - b.precedence ||
     Object.keys(b.tags).length - Object.keys(a.tags).length ||
     (a.osmId < b.osmId ? -1 : 1)
@@ -51,22 +55,23 @@ export function groupDuplicates(candidates: PlaceCandidate[]): PlaceCandidate[][
     .toSorted(compareCandidates)
     .map((candidate) => ({
       candidate,
-      nameKey: getNameKey(candidate),
+      nameKeys: listNameKeys(candidate),
       nodes: candidate.lines.flat(),
     }));
   const searchEntries = createSpatialSearch(entries, (entry) => entry.nodes);
   const ungroupedEntries = new Set(entries);
 
   const groups: PlaceCandidate[][] = [];
-  for (const { candidate, nameKey, nodes } of ungroupedEntries) {
-    const namesakes = searchEntries(nodes, getDuplicateDistanceM(candidate)).filter(
+  for (const { candidate, nameKeys, nodes } of ungroupedEntries) {
+    const namedCopies = searchEntries(nodes, getDuplicateDistanceM(candidate)).filter(
       (other) =>
-        nameKey !== '' && other.nameKey === nameKey && isSameKind(candidate, other.candidate),
+        other.nameKeys.some((key) => nameKeys.includes(key)) &&
+        isSameKind(candidate, other.candidate),
     );
     const unnamedCopies = searchEntries(nodes, DUPLICATE_DISTANCE_M).filter(
-      (other) => other.nameKey === '' && other.candidate.categoryId === candidate.categoryId,
+      (other) => other.nameKeys.length === 0 && other.candidate.categoryId === candidate.categoryId,
     );
-    const group = [...namesakes, ...unnamedCopies].filter((entry) => ungroupedEntries.has(entry));
+    const group = [...namedCopies, ...unnamedCopies].filter((entry) => ungroupedEntries.has(entry));
     for (const entry of group) ungroupedEntries.delete(entry);
     groups.push(group.map((entry) => entry.candidate));
   }

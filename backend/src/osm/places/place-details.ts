@@ -62,14 +62,21 @@ const KEYWORD_FILTERS = Object.entries({
 });
 
 const BUSINESS_PARENT_CATEGORY_IDS = new Set(['food', 'retail', 'trade']);
-const OTHER_BUSINESS_CATEGORY_IDS = new Set<BuiltInSubCategoryId>([
+const OTHER_BUSINESS_CATEGORY_IDS = new Set<string>([
   'pharmacy',
   'hotel',
   'guest-house',
   'bank',
   'cinema',
   'fuel',
-]);
+] satisfies BuiltInSubCategoryId[]);
+
+export function isBusinessCategory(categoryId: string, parentCategoryId: string): boolean {
+  return (
+    BUSINESS_PARENT_CATEGORY_IDS.has(parentCategoryId) ||
+    OTHER_BUSINESS_CATEGORY_IDS.has(categoryId)
+  );
+}
 
 function listTagValues(tags: OsmTags, keys: string[]): string[] {
   return keys.flatMap((key) => splitTagValue(tags[key]));
@@ -115,9 +122,7 @@ export function readPlaceDetails(
       tags.wheelchair === 'designated'
         ? 'yes'
         : findValidValue(tags, ['wheelchair'], wheelchairAccessSchema),
-    isBusiness:
-      BUSINESS_PARENT_CATEGORY_IDS.has(parentCategoryId) ||
-      OTHER_BUSINESS_CATEGORY_IDS.has(categoryId),
+    isBusiness: isBusinessCategory(categoryId, parentCategoryId),
     keywords: listKeywords(tags),
   };
 }

@@ -4,7 +4,7 @@ export type TagFilter = (tags: OsmTags) => boolean;
 
 /** OSM separates several values of one tag with semicolons. */
 export function splitTagValue(value: string | undefined): string[] {
-  return (value?.split(';') ?? []).map((part) => part.trim()).filter(Boolean);
+  return (value?.split(/[;\n]/) ?? []).map((part) => part.trim()).filter(Boolean);
 }
 
 function parseCondition(condition: string): TagFilter {
