@@ -51,13 +51,11 @@ function compareCandidates(a: PlaceCandidate, b: PlaceCandidate): number {
 
 /** Returns one group per real place. The copy that represents the place is first in its group. */
 export function groupDuplicates(candidates: PlaceCandidate[]): PlaceCandidate[][] {
-  const entries = candidates
-    .toSorted(compareCandidates)
-    .map((candidate) => ({
-      candidate,
-      nameKeys: listNameKeys(candidate),
-      nodes: candidate.lines.flat(),
-    }));
+  const entries = candidates.toSorted(compareCandidates).map((candidate) => ({
+    candidate,
+    nameKeys: listNameKeys(candidate),
+    nodes: candidate.lines.flat(),
+  }));
   const searchEntries = createSpatialSearch(entries, (entry) => entry.nodes);
   const ungroupedEntries = new Set(entries);
 
