@@ -9,9 +9,15 @@ export {
   createPlane,
   interpolatePoint,
   type Plane,
+  type PlanePoint,
 } from './plane';
-export { computePolylineLengthM, type Polyline } from './polyline';
-export { crossesAnyPolyline, findNearbyPolylines, type PolylineSet } from './polyline-set';
+export { computePolylineLengthM, type Polyline, projectOntoPolyline } from './polyline';
+export {
+  crossesAnyPolyline,
+  findNearbyPolylines,
+  getPolyline,
+  type PolylineSet,
+} from './polyline-set';
 export { searchNetwork } from './search-network';
 export {
   EDGE_FLAGS,

@@ -12,7 +12,7 @@ import {
 import type { OsmExtract, OsmNode } from '../extract';
 import { createEdge } from './edges';
 import { flagStepFreeFragments, removeFragments } from './fragments';
-import { inheritStreetNames } from './inherit-street-names';
+import { collectStreets, inheritStreetNames } from './inherit-street-names';
 import { buildLandmarkTable } from './landmarks';
 import { collectOutlines, isObstacle, isSolidStructure } from './obstacles';
 import { packNetwork, packStreetNames } from './pack-edges';
@@ -65,7 +65,8 @@ export function buildWalkingGraph(extract: OsmExtract, bounds: Bounds): WalkingG
   const allEdges = splitLines(collectLines(extract, bounds))
     .filter(({ nodes }) => isNearTown(nodes, bounds))
     .map((line) => createEdge(line, plane));
-  const edges = flagStepFreeFragments(removeFragments(inheritStreetNames(allEdges)));
+  const connectedEdges = flagStepFreeFragments(removeFragments(allEdges));
+  const edges = inheritStreetNames(connectedEdges, collectStreets(extract, plane));
   const network = packNetwork(edges);
   return {
     bounds,
