@@ -23,5 +23,7 @@ export async function runWithStallTimeout<Result>(
     throw new TransferError('timeout', `No data arrived for ${STALL_TIMEOUT_MS} ms.`, { cause });
   } finally {
     clearTimeout(timer);
+    // Releases the listeners of any signal that `transfer` derived from this one.
+    controller.abort();
   }
 }
