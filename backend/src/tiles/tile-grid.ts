@@ -4,7 +4,7 @@ import { scaleBox, type Box } from './boxes';
 /** Up to this zoom, a town may be smaller than the screen. */
 const MAX_WIDE_MARGIN_ZOOM = 15;
 /** In tiles. The wide margin is half the screen of a large phone in portrait orientation. */
-const WIDE_MARGIN = { x: 1, y: 1.8 };
+const WIDE_MARGIN = { x: 0.85, y: 1.85 };
 const NARROW_MARGIN = { x: 0.5, y: 0.5 };
 
 /** Position in the XYZ scheme. */
