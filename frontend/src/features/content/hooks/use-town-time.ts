@@ -1,12 +1,8 @@
-import { toLocalDateTime, type UtcOffset } from '@lookabout/domain';
+import { toLocalDateTime } from '@lookabout/domain';
 import { useMemo } from 'react';
 import { useDeviceState } from '@/services/device-state';
+import { getPhoneOffset } from '../services/phone-offset';
 import { useContent } from '../store';
-
-function getPhoneOffset(timeMs: number): UtcOffset {
-  const date = new Date(timeMs);
-  return { startsAt: date.toISOString(), offsetMinutes: -date.getTimezoneOffset() };
-}
 
 /** The current "YYYY-MM-DDTHH:mm" on the town's wall clock, or on the phone's if no town is set up. */
 export function useTownTime(): string {

@@ -4,7 +4,6 @@ import { useTheme } from '@/contexts/theme-context';
 import { useDeviceState } from '@/services/device-state';
 import { logRejection } from '@/services/logger';
 import { SYNC_INTERVAL_MINUTES } from '../constants';
-import { stopDownloads } from '../services/downloads/download-runner';
 import { showRemovalNotices } from '../services/feed/removal-notices';
 import { runAutomaticSync } from '../services/sync-actions';
 import { useDownloads, useSync } from '../store';
@@ -27,9 +26,6 @@ export function useAutomaticSync(): void {
   }, [adapters]);
 
   useEffect(() => useDownloads.setState({ activeThemeName }), [activeThemeName]);
-
-  // A run that started on Wi-Fi must not continue on mobile data.
-  useEffect(() => stopDownloads, [isOnline, isMetered]);
 
   useEffect(() => {
     if (isForeground) void runAutomaticSync(adapters);

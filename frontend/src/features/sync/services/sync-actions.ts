@@ -1,3 +1,4 @@
+import { OFFLINE_DIRECTORY } from '@/features/content';
 import { migrateDatabase } from '@/services/database/migrations';
 import { useDownloads, useSync } from '../store';
 import type { SyncAdapters } from '../types';
@@ -51,8 +52,10 @@ export function allowMeteredDownloads(adapters: SyncAdapters): Promise<void> {
   return startDownloads(adapters);
 }
 
-/** Stores the intent before a run deletes the files, so that a later launch can finish the work. */
 export async function clearStorage(adapters: SyncAdapters): Promise<void> {
+  // The files go first, because SQLite cannot store the flag on a full disk. The run that follows
+  // deletes their rows, and whatever an active run wrote meanwhile.
+  await adapters.files.deletePath(OFFLINE_DIRECTORY);
   await setStorageCleared(adapters.sqlite, true);
   stopDownloads();
   await startDownloads(adapters);

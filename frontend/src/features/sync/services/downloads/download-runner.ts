@@ -3,12 +3,23 @@ import type { DownloadStatus, SyncAdapters } from '../../types';
 import { getFailureReason } from '../failure-reason';
 import { updateFiles } from './update-files';
 
-async function runDownloads(adapters: SyncAdapters, signal: AbortSignal): Promise<void> {
-  const status = await updateFiles(adapters, signal).catch((error: unknown): DownloadStatus => ({
-    phase: 'failed',
-    reason: getFailureReason(error),
-  }));
-  if (signal.aborted) return;
+/** Aborts when the connection changes, so that a run from Wi-Fi does not continue on mobile data. */
+async function updateFilesOnCurrentConnection(
+  adapters: SyncAdapters,
+  controller: AbortController,
+): Promise<DownloadStatus> {
+  const connection = await adapters.network.getState();
+  const unsubscribe = adapters.network.watchState(({ isOnline, isMetered }) => {
+    if (isOnline !== connection.isOnline || isMetered !== connection.isMetered) controller.abort();
+  });
+  return updateFiles(adapters, connection, controller.signal).finally(unsubscribe);
+}
+
+async function runDownloads(adapters: SyncAdapters, controller: AbortController): Promise<void> {
+  const status = await updateFilesOnCurrentConnection(adapters, controller).catch(
+    (error: unknown): DownloadStatus => ({ phase: 'failed', reason: getFailureReason(error) }),
+  );
+  if (controller.signal.aborted) return;
 
   useDownloads.setState({ status, activeRun: null });
   if (status.phase === 'complete' || status.phase === 'cleared') {
@@ -30,7 +41,7 @@ export function startDownloads(adapters: SyncAdapters): Promise<void> {
 
   const controller = new AbortController();
   const completion = Promise.resolve(activeRun?.completion).then(() =>
-    runDownloads(adapters, controller.signal),
+    runDownloads(adapters, controller),
   );
   useDownloads.setState({ activeRun: { controller, completion } });
   return completion;

@@ -1,3 +1,4 @@
+import type { NetworkState } from '@/adapters/network';
 import { OFFLINE_DIRECTORY } from '@/features/content';
 import { MAX_METERED_BYTE_COUNT } from '../../constants';
 import { useDownloads } from '../../store';
@@ -37,13 +38,12 @@ async function prepareDownloads(adapters: SyncAdapters): Promise<DownloadPlan> {
 
 async function downloadMissingFiles(
   adapters: SyncAdapters,
+  { isOnline, isMetered }: NetworkState,
   signal: AbortSignal,
 ): Promise<DownloadStatus> {
   const { graphJobs, mediaStages } = await prepareDownloads(adapters);
   const mediaJobs = mediaStages.flat();
   if (graphJobs.length + mediaJobs.length === 0) return { phase: 'complete' };
-
-  const { isOnline, isMetered } = await adapters.network.getState();
   if (!isOnline) return { phase: 'waitingForConnection' };
 
   const mediaByteSize = sumByteSizes(mediaJobs);
@@ -60,12 +60,14 @@ async function downloadMissingFiles(
   return reason ? { phase: 'failed', reason } : { phase: 'complete' };
 }
 
-/** Makes the files on the phone match the stored content. The result is void once `signal` aborts. */
+/** Makes the files on the phone match the stored content. Ignore the result if `signal` aborted. */
 export async function updateFiles(
   adapters: SyncAdapters,
+  connection: NetworkState,
   signal: AbortSignal,
 ): Promise<DownloadStatus> {
-  if (!(await isStorageCleared(adapters.sqlite))) return downloadMissingFiles(adapters, signal);
+  if (!(await isStorageCleared(adapters.sqlite)))
+    return downloadMissingFiles(adapters, connection, signal);
   await deleteAllFiles(adapters);
   return { phase: 'cleared' };
 }
