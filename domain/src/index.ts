@@ -5,6 +5,7 @@ export * from './geometry/angles';
 export * from './geometry/bounds';
 export * from './geometry/distance';
 export * from './geometry/mercator';
+export * from './hours/hours-table';
 export * from './hours/local-time';
 export * from './hours/open-state';
 export * from './hours/open-summary';

@@ -3,6 +3,7 @@ import type { UtcOffset } from '../schemas/content';
 // A local date is "YYYY-MM-DD" and a local date-time "YYYY-MM-DDTHH:mm", both on the town's wall
 // clock. They sort as strings. Arithmetic treats them as UTC, where every day has 24 hours.
 
+export const DAYS_PER_WEEK = 7;
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 

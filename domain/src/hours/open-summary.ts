@@ -1,10 +1,15 @@
-import { countDaysBetween, countMinutesBetween, getDatePart, getTimePart } from './local-time';
+import {
+  countDaysBetween,
+  countMinutesBetween,
+  DAYS_PER_WEEK,
+  getDatePart,
+  getTimePart,
+} from './local-time';
 import { getOpenState, type OpenStatus } from './open-state';
 import type { Schedule } from './schedule';
 
 const CLOSING_SOON_MINUTES = 60;
 const MINUTES_PER_DAY = 1440;
-const DAYS_PER_WEEK = 7;
 
 export interface NextChange {
   date: string;

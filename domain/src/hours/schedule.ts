@@ -56,6 +56,10 @@ export function isOvernight({ opens, closes }: TimeInterval): boolean {
   return closes <= opens;
 }
 
+export function isAllDay({ opens, closes }: TimeInterval): boolean {
+  return opens === '00:00' && (closes === '24:00' || closes === '00:00');
+}
+
 export function sortIntervals(intervals: TimeInterval[]): TimeInterval[] {
   return [...intervals].sort((a, b) => (a.opens < b.opens ? -1 : 1));
 }

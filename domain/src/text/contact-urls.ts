@@ -1,12 +1,22 @@
 // Each function returns null when its field cannot be opened. No other scheme than http, https,
 // tel and mailto can result.
 
+const PHONE_NUMBER = /\+?\d[\d\s()./\-–]*/;
+/** A slash after this many digits separates two numbers; an earlier one follows an area code. */
+const MIN_COMPLETE_NUMBER_LENGTH = 9;
+
 /** Dials the first number of `phone`. A trunk prefix as in "+49 (0)6221" is not dialled. */
 export function createPhoneUrl(phone: string | null): string | null {
-  const [firstNumber = ''] = phone?.match(/\+?[\d\s()./\-–]*\d/) ?? [];
-  const number = firstNumber.includes('+') ? firstNumber.replace('(0)', '') : firstNumber;
-  const digits = number.replace(/[^+\d]/g, '');
-  return digits ? `tel:${digits}` : null;
+  const text = phone?.match(PHONE_NUMBER)?.[0];
+  if (!text) return null;
+
+  const dialledText = text.startsWith('+') ? text.replace('(0)', '') : text;
+  let number = '';
+  for (const part of dialledText.replace(/[^+\d/]/g, '').split('/')) {
+    if (number.length >= MIN_COMPLETE_NUMBER_LENGTH) break;
+    number += part;
+  }
+  return `tel:${number}`;
 }
 
 export function createMailUrl(email: string | null): string | null {

@@ -1,16 +1,13 @@
+import { groupBy } from '../group-by';
+import { addDays, DAYS_PER_WEEK, getWeekday } from './local-time';
 import {
-  addDays,
   findSpecialHours,
   getDayIntervals,
   getSpecialIntervals,
-  getWeekday,
-  groupBy,
   sortIntervals,
   type Schedule,
   type TimeInterval,
-} from '@lookabout/domain';
-
-const DAYS_PER_WEEK = 7;
+} from './schedule';
 
 export interface DayHours {
   date: string;
