@@ -1,3 +1,4 @@
+import { useFeedbackQueue } from '@/features/feedback';
 import { useLocationTracking } from '@/features/location';
 import { useSettingsEffects } from '@/features/settings';
 import { useAutomaticSync } from '@/features/sync';
@@ -9,5 +10,6 @@ export function AppEffects(): null {
   useSettingsEffects();
   useLocationTracking();
   useAutomaticSync();
+  useFeedbackQueue();
   return null;
 }

@@ -7,6 +7,8 @@ import { loadAsync as loadFontsAsync } from 'expo-font';
 import i18next from 'i18next';
 import type { Adapters } from '@/adapters';
 import { FONTS } from '@/constants/theme';
+import { loadFavourites } from '@/features/favourites';
+import { loadFeedbackMessages } from '@/features/feedback';
 import { refreshLocationAccess } from '@/features/location';
 import { loadSettings, resolveLanguage, useSettings } from '@/features/settings';
 import { loadSyncedData } from '@/features/sync';
@@ -36,6 +38,8 @@ async function loadDeviceState({ clock, location, network }: Adapters): Promise<
 async function loadDatabase(adapters: Adapters): Promise<void> {
   await migrateDatabase(adapters.sqlite);
   await loadSyncedData(adapters);
+  await loadFavourites(adapters.sqlite);
+  await loadFeedbackMessages(adapters.sqlite);
 }
 
 /** Fills the stores from the phone. It awaits no network request. */

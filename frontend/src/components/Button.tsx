@@ -4,6 +4,9 @@ import {
   createCardStyle,
   createHardShadow,
   createOutlineStyle,
+  ICON_SIZES,
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
   SHAPE,
   SPACING,
 } from '@/constants/theme';
@@ -24,12 +27,15 @@ interface ButtonProps extends TouchableProps {
   icon?: IconName;
   /** A screen has one primary button. */
   variant?: keyof typeof CONTENT_COLORS;
+  /** Smaller, with limited text scaling, for a button that shares its line. */
+  isCompact?: boolean;
 }
 
 export function Button({
   label,
   icon,
   variant = 'primary',
+  isCompact = false,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -39,10 +45,17 @@ export function Button({
     <Touchable
       aria-label={label}
       {...touchableProps}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isCompact && styles.compactButton, style]}
     >
-      {icon && <Icon name={icon} color={color} />}
-      <AppText variant="bodyStrong" color={color} style={styles.label}>
+      {icon && (
+        <Icon name={icon} color={color} size={isCompact ? ICON_SIZES.small : ICON_SIZES.medium} />
+      )}
+      <AppText
+        variant={isCompact ? 'smallStrong' : 'bodyStrong'}
+        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
+        color={color}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -60,6 +73,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: SHAPE.radius,
   },
+  compactButton: { minHeight: MIN_TOUCH_SIZE },
   primary: { backgroundColor: colors.primary, ...createHardShadow(colors.emphasisShadow) },
   secondary: { ...createOutlineStyle(colors), borderColor: colors.primary },
   neutral: createCardStyle(colors),

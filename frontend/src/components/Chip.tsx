@@ -15,15 +15,22 @@ const CHIP_HEIGHT = 38;
 interface ChipProps {
   label: string;
   icon?: ReactNode;
+  role?: 'checkbox' | 'radio';
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon,
+  role = 'checkbox',
+  isSelected,
+  onPress,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}

@@ -1,6 +1,30 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/Screen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { DisplayText } from '@/components/DisplayText';
+import { StackScreen } from '@/components/StackScreen';
+import { APP_NAME, APP_VERSION } from '@/constants/config';
+import { CreditSections, DataTransferSection, OperatorSection } from '@/features/about';
 
 export function AboutScreen(): ReactElement {
-  return <Screen />;
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('settings.about.title')}>
+      <View style={styles.brand}>
+        <DisplayText style={styles.wordmark}>{APP_NAME}</DisplayText>
+        <AppText variant="small" color="textSecondary">
+          {t('settings.about.version', { version: APP_VERSION })}
+        </AppText>
+      </View>
+      <OperatorSection />
+      <DataTransferSection />
+      <CreditSections />
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center' },
+  wordmark: { textTransform: 'uppercase' },
+});

@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/Screen';
+import { StackScreen } from '@/components/StackScreen';
+import type { ScreenProps } from '@/constants/navigation';
+import { NoteForm } from '@/features/favourites';
+import { RemovedPlaceState, usePlace } from '@/features/places';
 
-export function NoteEditorScreen(): ReactElement {
-  return <Screen />;
+export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {
+  const place = usePlace(route.params.placeId);
+  if (!place) return <RemovedPlaceState />;
+  return (
+    <StackScreen title={place.title}>
+      <NoteForm placeId={place.id} />
+    </StackScreen>
+  );
 }

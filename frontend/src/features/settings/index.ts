@@ -1,3 +1,5 @@
+export { OptionList } from './components/OptionList';
+export { PermissionRow } from './components/PermissionRow';
 export { useSelectedTheme } from './hooks/use-selected-theme';
 export { useSettingsEffects } from './hooks/use-settings-effects';
 export { resolveLanguage } from './services/resolve-language';

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/contexts/adapters-context';
+import { logRejection } from '@/services/logger';
+import { showToast } from '@/services/toast';
+import type { IconName } from './Icon';
+import { Row } from './Row';
+
+/** A row that copies `text` to the clipboard when pressed. */
+export function CopyableRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const { system } = useAdapters();
+  const { t } = useTranslation();
+  const copyText = async (): Promise<void> => {
+    await system.copyText(text);
+    showToast({ message: t('common.copied', { text }) });
+  };
+  return (
+    <Row
+      icon={icon}
+      label={text}
+      actionIcon="content-copy"
+      accessibilityHint={t('common.copy')}
+      onPress={() => logRejection('copyText', copyText())}
+    />
+  );
+}

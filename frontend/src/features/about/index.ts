@@ -1,0 +1,3 @@
+export { CreditSections } from './components/CreditSections';
+export { DataTransferSection } from './components/DataTransferSection';
+export { OperatorSection } from './components/OperatorSection';

@@ -1,0 +1,1 @@
+export { useCameraPermission } from './hooks/use-camera-permission';

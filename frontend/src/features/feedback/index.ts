@@ -1,0 +1,5 @@
+export { ContactForm } from './components/ContactForm';
+export { ContactRow } from './components/ContactRow';
+export { MessageHistory } from './components/MessageHistory';
+export { useFeedbackQueue } from './hooks/use-feedback-queue';
+export { loadFeedbackMessages } from './services/feedback-repository';
