@@ -20,7 +20,7 @@ const ignoreProgress: ProgressListener = () => undefined;
 
 /** Generates the town's extract and pictures, and imports them as an operator's files would be. */
 export async function seedSampleTown(database: Database): Promise<void> {
-  const { name, timeZone, countryCode } = SAMPLE_TOWN;
+  const { name, timeZone, countryCode, startPosition } = SAMPLE_TOWN;
   const town = { name, timeZone, countryCode, region: 'England', bounds: BOUNDS };
   const { xml, places } = generateExtract(readTownData());
   const outputDirectory = await mkdtemp(join(tmpdir(), 'lookabout-sample-town-'));
@@ -32,7 +32,9 @@ export async function seedSampleTown(database: Database): Promise<void> {
       importOsmExtract(database, { ...town, filePath }, ignoreProgress),
     ]);
     await importImages(database, csvPath, ignoreProgress);
-    await writeContent(database, (change) => saveTown(change, { ...town, ...SAMPLE_OPERATOR }));
+    await writeContent(database, (change) =>
+      saveTown(change, { ...town, ...SAMPLE_OPERATOR, center: startPosition }),
+    );
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });
   }

@@ -76,7 +76,9 @@
 - landuse: farmland
   outline: 480,-390 560,-362 640,-285 860,-230 900,-330 740,-362 470,-452
 
-# Large buildings that are not places
+# Large buildings
+- building: civic
+  outline: 48,-6 43,-29 62,-33 67,-10
 - building: industrial
   outline: 340,-272 400,-256 407,-282 347,-298
 - building: warehouse

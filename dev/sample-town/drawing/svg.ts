@@ -128,3 +128,7 @@ export function getPointedArchPath(
   const arc = `a${width} ${width} 0 0 1 ${width / 2}`;
   return `M${x - width / 2} ${baseY}v${rise - height}${arc} ${-rise}${arc} ${rise}V${baseY}z`;
 }
+
+export function getPolygonPath(points: number[][]): string {
+  return `M${points.join(' ')}z`;
+}

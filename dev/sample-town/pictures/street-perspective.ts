@@ -9,7 +9,15 @@ import {
 } from '../drawing/palette';
 import { drawBlossoms, drawFoliage } from '../drawing/parts/plants';
 import { drawLantern } from '../drawing/parts/street-furniture';
-import { drawAt, drawLine, drawMirrored, drawPath, drawSeries, type Markup } from '../drawing/svg';
+import {
+  drawAt,
+  drawLine,
+  drawMirrored,
+  drawPath,
+  drawSeries,
+  getPolygonPath,
+  type Markup,
+} from '../drawing/svg';
 import type { Random } from '../random';
 
 const VANISHING_POINT = { x: 600, y: 660 };
@@ -28,10 +36,6 @@ function createProjection(nearDepth: number, farDepth: number): Projection {
     const depth = nearDepth + (farDepth - nearDepth) * ratio;
     return [(overhang - WALL_OFFSET) / depth, (EYE_HEIGHT - height) / depth];
   };
-}
-
-function getPolygonPath(points: number[][]): string {
-  return `M${points.join(' ')}z`;
 }
 
 function getPanelPath(

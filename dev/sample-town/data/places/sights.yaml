@@ -122,10 +122,8 @@
     - { scene: market-square, light: night, caption: The square on a summer night }
 
 - name: Guildhall
-  amenity: townhall
   tourism: attraction
-  building: civic
-  outline: 48,-6 43,-29 62,-33 67,-10
+  position: 46,-17
   address: 24 Market Square
   opening_hours: Mo-Fr 09:00-16:30; PH off
   wheelchair: yes
