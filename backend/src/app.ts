@@ -21,6 +21,9 @@ import type { AppContext } from './core/app-context';
 import { NotFoundError } from './core/errors';
 import { webRouter } from './web';
 
+/** Long enough for the upload of an OpenStreetMap extract on a slow connection. */
+const REQUEST_TIMEOUT_MS = 15 * 60_000;
+
 interface AppOptions extends AppContext {
   logger?: FastifyBaseLogger;
 }
@@ -31,6 +34,7 @@ export function buildApp({ logger, ...context }: AppOptions): App {
   const app = fastify({
     loggerInstance: logger,
     trustProxy: config.trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 

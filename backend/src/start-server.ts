@@ -30,6 +30,8 @@ export async function startServer(
   const workerController = new AbortController();
   const workerCompletion = runWorker({ database, config }, logger, workerController.signal);
   const close = async (): Promise<void> => {
+    // Otherwise the connection of an open request would stay open after its response.
+    app.server.keepAliveTimeout = 1;
     workerController.abort();
     await Promise.all([app.close(), workerCompletion]);
     await database.$client.end();

@@ -27,17 +27,23 @@ async function runMaintenanceQuery(statement: string): Promise<void> {
   }
 }
 
-/** Creates a migrated database of its own on the server of `DATABASE_URL`. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates a database without tables on the server of `DATABASE_URL`. */
+export async function createEmptyDatabase(): Promise<TestDatabase> {
   const databaseName = `lookabout_test_${randomUUID().replaceAll('-', '')}`;
   await runMaintenanceQuery(`create database ${databaseName}`);
   const url = getDatabaseUrl(databaseName);
   const database = connectDatabase(url);
-  await migrateDatabase(database);
 
   const drop = async (): Promise<void> => {
     await database.$client.end();
     await runMaintenanceQuery(`drop database ${databaseName} with (force)`);
   };
   return { url, database, drop };
+}
+
+/** Creates a migrated database of its own. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const testDatabase = await createEmptyDatabase();
+  await migrateDatabase(testDatabase.database);
+  return testDatabase;
 }

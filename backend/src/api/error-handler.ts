@@ -53,7 +53,15 @@ function translateValidationError({
   };
 }
 
-/** Fastify and its plugins set `statusCode` for unreadable JSON, an oversized body or a rate limit. */
+function translateBodyLimitError(
+  error: FastifyError,
+  { routeOptions }: FastifyRequest,
+): HttpError | null {
+  if (error.code !== 'FST_ERR_CTP_BODY_TOO_LARGE') return null;
+  return { statusCode: 413, message: `Request body: Larger than ${routeOptions.bodyLimit} bytes` };
+}
+
+/** Fastify and its plugins set `statusCode`, for example for unreadable JSON or a rate limit. */
 function translateClientError({ statusCode = 500, message }: FastifyError): HttpError | null {
   return statusCode < 500 ? { statusCode, message } : null;
 }
@@ -64,10 +72,11 @@ function translateServerError(error: Error): HttpError {
     : { statusCode: 500, message: 'The server could not complete the request.' };
 }
 
-function translateError(error: FastifyError): HttpError {
+function translateError(error: FastifyError, request: FastifyRequest): HttpError {
   return (
     translateDomainError(error) ??
     translateValidationError(error) ??
+    translateBodyLimitError(error, request) ??
     translateClientError(error) ??
     translateServerError(error)
   );
@@ -78,7 +87,7 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, ...details } = translateError(error);
+  const { statusCode, ...details } = translateError(error, request);
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
   if (statusCode === 503) reply.header('Retry-After', OUTAGE_RETRY_AFTER_SECONDS);
   reply

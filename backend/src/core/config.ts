@@ -24,9 +24,10 @@ const trustProxySchema = z.union(
 );
 
 const databaseEnvironmentSchema = z.object({
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, 'Expected a URL such as postgres://user:password@host/lookabout'),
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'Expected a URL such as postgres://user:password@host/lookabout',
+  }),
 });
 
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({

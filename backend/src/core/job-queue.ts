@@ -23,3 +23,10 @@ export async function enqueueJob(
       ${name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts}, job_key => ${key ?? null}
     )`);
 }
+
+/** Releases the jobs that stopped worker pools still hold. The queue itself does so only after 4 hours. */
+export async function unlockJobs(executor: QueryExecutor, workerPoolIds: string[]): Promise<void> {
+  await executor.execute(
+    sql`select graphile_worker.force_unlock_workers(${sql.param(workerPoolIds)})`,
+  );
+}

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { aborted } from 'node:util';
 import {
@@ -6,20 +7,22 @@ import {
   run,
   type RunnerOptions,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { AppContext } from '../core/app-context';
+import { unlockJobs } from '../core/job-queue';
 import { CRON_ITEMS, JOB_HANDLERS } from './registry';
 
 /** More than one, so that a long import does not delay mail. */
 const CONCURRENT_JOB_COUNT = 3;
-const RESTART_DELAY_MS = 5000;
+const RESTART_DELAY_MS = 2000;
 
 function createQueueLogger(logger: Logger): QueueLogger {
   return new QueueLogger(() => (level, message, details) => {
     // `message` then quotes the error unfiltered, and that can contain personal data.
     const error = details?.error ?? details?.fatalError;
-    if (error) logger.error({ err: error }, 'Job queue error');
+    if (error) logger.error({ err: error }, details?.failure ? 'Job failed' : 'Job queue error');
     else logger[level === 'warning' ? 'warn' : level](message);
   });
 }
@@ -36,7 +39,7 @@ function getRunnerOptions(context: AppContext, logger: Logger): RunnerOptions {
     concurrency: CONCURRENT_JOB_COUNT,
     logger: createQueueLogger(logger),
     noHandleSignals: true,
-    // Only batched job results are retried. Unbatched, a database outage is an unhandled rejection.
+    // Without batching, a failure to record a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
@@ -46,17 +49,26 @@ async function runUntilAborted(options: RunnerOptions, signal: AbortSignal): Pro
   await Promise.race([runner.promise, aborted(signal, runner).then(() => runner.stop())]);
 }
 
-/** Runs jobs until `signal` aborts, and resolves once the running ones have finished. */
+/**
+ * Runs jobs until `signal` aborts, and resolves once the running ones have finished. A runner that
+ * loses the database during a job stops and leaves that job locked, so it is replaced.
+ */
 export async function runWorker(
   context: AppContext,
   logger: Logger,
   signal: AbortSignal,
 ): Promise<void> {
-  // The runner stops by itself after a long database outage.
+  const workerPoolIds: string[] = [];
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id));
+
   while (!signal.aborted) {
-    await runUntilAborted(getRunnerOptions(context, logger), signal).catch((error: unknown) =>
-      logger.error({ err: error }, 'Job runner stopped'),
-    );
+    try {
+      await unlockJobs(context.database, workerPoolIds);
+      await runUntilAborted({ ...getRunnerOptions(context, logger), events }, signal);
+    } catch (error) {
+      logger.error({ err: error }, 'Job runner stopped');
+    }
     await setTimeout(RESTART_DELAY_MS, undefined, { signal }).catch(() => undefined);
   }
 }

@@ -1,0 +1,59 @@
+import { Agent, get, type IncomingMessage } from 'node:http';
+import { expect, it } from 'vitest';
+import { setUpDatabase } from '../test/scoped-fixtures';
+import { spawnEntryPoint } from '../test/spawn-entry-point';
+import { lockTable } from '../test/table-lock';
+import { startTcpProxy } from '../test/tcp-proxy';
+import { TEST_ENVIRONMENT } from '../test/test-app';
+import { waitUntil } from '../test/wait-until';
+
+function spawnServer(overrides: Record<string, string>) {
+  return spawnEntryPoint(['server.ts'], { ...TEST_ENVIRONMENT, LOG_LEVEL: 'info', ...overrides });
+}
+
+function getWithKeepAlive(url: string) {
+  return new Promise<IncomingMessage>((resolve) =>
+    get(url, { agent: new Agent({ keepAlive: true }) }, resolve),
+  );
+}
+
+function isUnavailable(serverUrl: string) {
+  return fetch(`${serverUrl}/health`).then(
+    (response) => !response.ok,
+    () => true,
+  );
+}
+
+it('finishes an open request after SIGTERM, then exits', async () => {
+  const { url, database } = await setUpDatabase();
+  const { child, output, completion } = spawnServer({ DATABASE_URL: url });
+  const [serverUrl] = await waitUntil(() => output.stdout.match(/http:\/\/127\.0\.0\.1:\d+/));
+  const lock = await lockTable(database, 'categories');
+  const response = getWithKeepAlive(`${serverUrl}/content`);
+  await lock.waitForBlockedQuery();
+
+  child.kill('SIGTERM');
+  await waitUntil(() => isUnavailable(serverUrl));
+  await lock.release();
+
+  expect((await response).statusCode).toBe(200);
+  expect((await completion).exitCode).toBe(0);
+});
+
+it('exits with one line that names a missing variable', async () => {
+  const { completion } = spawnServer({ SMTP_URL: '' });
+
+  expect(await completion).toMatchObject({ exitCode: 1, stderr: 'SMTP_URL is not set.\n' });
+});
+
+it('exits with one line when the database is unreachable', async () => {
+  const proxy = await startTcpProxy(TEST_ENVIRONMENT.DATABASE_URL);
+  proxy.startOutage();
+
+  const { completion } = spawnServer({ DATABASE_URL: proxy.url });
+
+  expect(await completion).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(/^PostgreSQL at DATABASE_URL is unavailable: .+\n$/),
+  });
+});
