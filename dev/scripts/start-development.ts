@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { reportFatalError } from '@lookabout/backend/src/core/fatal-error';
+import { startServer } from '@lookabout/backend/src/start-server';
+import type { ParsedMail } from 'mailparser';
+import { startMailServer } from '../servers/mail-server';
+import { probePort } from '../servers/probe-port';
+import { parseDevelopmentConfig } from './development-config';
+import { prepareDatabase } from './development-database';
+import { spawnExpo } from './expo-cli';
+
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8081);
+
+function printMail({ subject, replyTo, text }: ParsedMail): void {
+  console.log(
+    `\n✉ Mail to the operator\nSubject: ${subject}\nReply-To: ${replyTo?.text ?? 'none'}\n\n${text}`,
+  );
+}
+
+function printUrls(apiUrl: string): void {
+  console.log(`
+  App preview        http://localhost:${PREVIEW_PORT}
+  Web guide and API  ${apiUrl}
+
+  Mail to the operator is printed here. Ctrl-C stops everything.
+`);
+}
+
+/** Resolves when the bundler exits. It stays on loopback: the preview needs a secure context. */
+async function runPreviewBundler(apiUrl: string): Promise<void> {
+  const bundler = spawnExpo({
+    workspace: 'dev',
+    args: ['start', '--localhost', '--port', String(PREVIEW_PORT)],
+    // Headless mode skips the download of the native debugger, which a browser does not need.
+    environment: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_UNSTABLE_HEADLESS: '1' },
+  });
+  const stopBundler = (): boolean => bundler.kill();
+  process.on('SIGINT', stopBundler).on('SIGTERM', stopBundler);
+  await once(bundler, 'exit');
+  if (!bundler.killed) process.exitCode = bundler.exitCode ?? 1;
+}
+
+const mailServer = await startMailServer(printMail);
+try {
+  const config = parseDevelopmentConfig({ ...process.env, SMTP_URL: mailServer.url });
+  await prepareDatabase(config.databaseUrl);
+  await probePort(PREVIEW_PORT);
+  const backend = await startServer(config);
+  printUrls(config.publicBaseUrl);
+  await runPreviewBundler(config.publicBaseUrl).finally(backend.close);
+} catch (error) {
+  reportFatalError(error);
+} finally {
+  await mailServer.close();
+}

@@ -1,0 +1,18 @@
+import { deviceSystem } from '@/adapters/device/system';
+import type { SystemAdapter } from '@/adapters/system';
+import { showToast, type Toast } from '@/services/toast';
+
+function describeSystemAction(description: string, action?: Toast['action']): Promise<void> {
+  showToast({ message: `A phone would ${description}`, action });
+  return Promise.resolve();
+}
+
+export const previewSystem: SystemAdapter = {
+  ...deviceSystem,
+  openUrl: (url) =>
+    describeSystemAction(`open ${url}`, { label: 'Open', onPress: () => open(url) }),
+  openSettings: () => describeSystemAction('open its settings. Use the simulator panel.'),
+  shareText: (text) => describeSystemAction(`share: ${text}`),
+  playHaptic: () => undefined,
+  setKeepAwake: () => undefined,
+};
