@@ -123,3 +123,11 @@ it('names a sidewalk after a street whose carriageway is closed to walkers', () 
 
   expect(town.getTurns('0,-100', '100,0')).toEqual(['right Mill Lane']);
 });
+
+it('says which side to keep where a street forks narrowly', () => {
+  const town = buildHighStreet()
+    .addFootway('0,0 0,100', HIGH_STREET)
+    .addFootway('0,0 -25,100', HIGH_STREET);
+
+  expect(town.getTurns('0,-100', '0,100')).toEqual(['slight-right High Street']);
+});

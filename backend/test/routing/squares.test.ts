@@ -49,3 +49,28 @@ it('stays inside an L-shaped square', () => {
 
   expect(town.getRouteLine('0,0', '80,60')).toBe('0,0 60,20 80,60');
 });
+
+it.each([
+  ['to', '-50,0', '55,15', 3],
+  ['from', '55,15', '-50,0', 3],
+  ['between', '15,40', '55,15', 2],
+])('walks straight %s positions inside a square', (_, from, to, expectedPointCount) => {
+  const town = buildApproaches().addWay(OUTLINE, SQUARE_TAGS);
+
+  expect(town.getRoute(from, to).points).toHaveLength(expectedPointCount);
+});
+
+it('takes no shortcut through a hole between positions inside a square', () => {
+  const town = buildApproaches().addMultipolygon(
+    { outer: OUTLINE, inner: CENTRAL_BLOCK },
+    { highway: 'pedestrian' },
+  );
+
+  expect(town.getRouteLine('15,25', '72,25')).toMatch(/ 30,(20|50) .*60,\1 /);
+});
+
+it('takes no shortcut outside a square between two of its corners', () => {
+  const town = buildApproaches().addWay('0,0 80,0 80,60 60,60 60,20 0,20 0,0', SQUARE_TAGS);
+
+  expect(town.getRoute('-5,25', '55,65').distanceM).toBe(100);
+});

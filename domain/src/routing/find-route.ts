@@ -5,6 +5,7 @@ import { createPlane, type PlanePoint } from './plane';
 import type { RouteRequest, RouteResult } from './route';
 import { findShortestPath } from './shortest-path';
 import { type Snap, snapToNetwork } from './snap';
+import { applySquareShortcuts } from './square-shortcuts';
 import { EDGE_FLAGS, GRAPH_MARGIN_M, type WalkingGraph } from './walking-graph';
 
 /** If the step-free network is farther than the nearest way by more, steps lie in between. */
@@ -29,7 +30,7 @@ function findPath(
   if (!start || !end) return null;
 
   const arcs = findShortestPath(graph, start, end, isStepFree ? EDGE_FLAGS.notStepFree : 0);
-  return arcs && buildPathGeometry(graph, arcs, start, end);
+  return arcs && buildPathGeometry(graph, applySquareShortcuts(graph, { arcs, start, end }));
 }
 
 /** Finds the shortest walk. It starts and ends on a way, not at `from` and `to` themselves. */

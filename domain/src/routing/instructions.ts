@@ -14,11 +14,12 @@ const MIN_CONTINUE_LENGTH_M = 30;
 /** Flights that start within this distance and lead straight on are one staircase. */
 const MAX_STAIRCASE_LENGTH_M = 100;
 
-function getManeuver({ turnDeg, hasSteps }: DecisionPoint): Maneuver {
+function getManeuver({ turnDeg, forkSide, hasSteps }: DecisionPoint): Maneuver {
   const angleDeg = Math.abs(turnDeg);
   const side = turnDeg < 0 ? 'left' : 'right';
-  if (angleDeg < MIN_SLIGHT_TURN_DEG) return hasSteps ? 'steps' : 'continue';
-  if (hasSteps) return `steps-${side}`;
+  if (hasSteps) return angleDeg < MIN_SLIGHT_TURN_DEG ? 'steps' : `steps-${side}`;
+  if (forkSide && angleDeg < MIN_TURN_DEG) return `slight-${forkSide}`;
+  if (angleDeg < MIN_SLIGHT_TURN_DEG) return 'continue';
   if (angleDeg < MIN_TURN_DEG) return `slight-${side}`;
   return angleDeg < MIN_SHARP_TURN_DEG ? side : `sharp-${side}`;
 }
@@ -32,6 +33,7 @@ function isImplied(point: DecisionPoint, previous: DecisionPoint): boolean {
   if (point.hasSteps) {
     return previous.hasSteps && point.startM - previous.startM < MAX_STAIRCASE_LENGTH_M;
   }
+  if (point.forkSide) return false;
   return !isNewStreet || point.lengthM < MIN_CONTINUE_LENGTH_M;
 }
 

@@ -1,11 +1,19 @@
 import { computePlaneDistanceM, type PlanePoint } from './plane';
-import type { Polyline } from './polyline';
+import type { Polyline, PolylineProjection } from './polyline';
 import { getPolyline } from './polyline-set';
-import type { Snap } from './snap';
 import type { WalkingGraph } from './walking-graph';
 
 /** Points closer than this are one point, as a snap onto a vertex and that vertex are. */
 const MIN_SEGMENT_LENGTH_M = 0.2;
+
+type Cut = Pick<PolylineProjection, 'point' | 'segmentIndex'>;
+
+/** `start` cuts the first of `arcs`, and `end` the last. */
+export interface Path {
+  arcs: number[];
+  start: Cut;
+  end: Cut;
+}
 
 /** The part of a path that follows one arc. */
 export interface Leg {
@@ -22,7 +30,7 @@ export interface PathGeometry {
 }
 
 /** Returns the points of `arc` in walking order, cut at `from` and `to` where they are given. */
-function sliceArc(graph: WalkingGraph, arc: number, from: Snap | null, to: Snap | null): Polyline {
+function sliceArc(graph: WalkingGraph, arc: number, from: Cut | null, to: Cut | null): Polyline {
   const isForward = arc % 2 === 0;
   const lowerCut = isForward ? from : to;
   const upperCut = isForward ? to : from;
@@ -32,12 +40,7 @@ function sliceArc(graph: WalkingGraph, arc: number, from: Snap | null, to: Snap 
   return isForward ? points : points.reverse();
 }
 
-export function buildPathGeometry(
-  graph: WalkingGraph,
-  arcs: number[],
-  start: Snap,
-  end: Snap,
-): PathGeometry {
+export function buildPathGeometry(graph: WalkingGraph, { arcs, start, end }: Path): PathGeometry {
   const points = [start.point];
   const legs: Leg[] = [];
   let lengthM = 0;

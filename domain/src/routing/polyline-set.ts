@@ -41,13 +41,18 @@ export function findNearbyPolylines(
     .sort((first, second) => first.projection.distanceM - second.projection.distanceM);
 }
 
-export function crossesAnyPolyline(set: PolylineSet, from: PlanePoint, to: PlanePoint): boolean {
+export function crossesAnyPolyline(
+  set: PolylineSet,
+  from: PlanePoint,
+  to: PlanePoint,
+  isIncluded: (index: number) => boolean = () => true,
+): boolean {
   if (!set.spatialIndex) return false;
   return set.spatialIndex.collides(
     Math.min(from.x, to.x),
     Math.min(from.y, to.y),
     Math.max(from.x, to.x),
     Math.max(from.y, to.y),
-    (index) => crossesPolyline(getPolyline(set, index), from, to),
+    (index) => isIncluded(index) && crossesPolyline(getPolyline(set, index), from, to),
   );
 }

@@ -16,6 +16,10 @@ export const EDGE_FLAGS = {
   bridge: 8,
   /** In a tunnel or indoors, and thus entered only at its ends. */
   enclosed: 16,
+  /** Around or across a pedestrian area. */
+  square: 32,
+  /** Across a square on which nothing stands in the way. */
+  openCrossing: 64,
 } as const;
 
 /**

@@ -1,7 +1,6 @@
 import {
   type Bounds,
   computeBounds,
-  type Coordinate,
   createPlane,
   crossesAnyPolyline,
   expandBounds,
@@ -37,7 +36,6 @@ function packOutlines(outlines: OsmNode[][], bounds: Bounds): PolylineSet {
 
 /** Returns the ways, the outlines of squares, and the lines across those squares. */
 function collectLines(extract: OsmExtract, bounds: Bounds): WalkableLine[] {
-  const { toPlanePoint } = createPlane(bounds);
   const squares = collectSquares(extract).filter(({ rings }) =>
     rings.some((ring) => isNearTown(ring, bounds)),
   );
@@ -51,12 +49,9 @@ function collectLines(extract: OsmExtract, bounds: Bounds): WalkableLine[] {
     bounds,
   );
 
-  const crossings = squares.flatMap((square) => {
-    const outlineSets = [packOutlines(square.rings, bounds), structures];
-    const isBlocked = (from: Coordinate, to: Coordinate): boolean =>
-      outlineSets.some((set) => crossesAnyPolyline(set, toPlanePoint(from), toPlanePoint(to)));
-    return buildSquareCrossings(square, junctions, isBlocked);
-  });
+  const crossings = squares.flatMap((square) =>
+    buildSquareCrossings(square, junctions, structures, createPlane(bounds)),
+  );
   return [...lines, ...crossings];
 }
 

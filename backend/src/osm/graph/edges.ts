@@ -15,7 +15,7 @@ export interface Edge {
   flags: number;
 }
 
-function computeFlags({ nodes, tags }: WalkableLine): number {
+function computeFlags({ nodes, tags, isOpenCrossing }: WalkableLine): number {
   const isSteps = tags.highway === 'steps';
   const isStepFree =
     (!isSteps || tags['ramp:wheelchair'] === 'yes') &&
@@ -27,6 +27,8 @@ function computeFlags({ nodes, tags }: WalkableLine): number {
   if (!isStepFree) flags |= EDGE_FLAGS.notStepFree;
   if ((tags.bridge ?? 'no') !== 'no') flags |= EDGE_FLAGS.bridge;
   if (isEnclosed) flags |= EDGE_FLAGS.enclosed;
+  if (isArea(tags)) flags |= EDGE_FLAGS.square;
+  if (isOpenCrossing) flags |= EDGE_FLAGS.openCrossing;
   return flags;
 }
 

@@ -2,10 +2,13 @@ import {
   computeAngleDifference,
   computeBearingDeg,
   computeDistanceM,
-  type Coordinate,
+  crossesAnyPolyline,
+  type Plane,
+  type PolylineSet,
 } from '@lookabout/domain';
 import type { OsmNode } from '../extract';
 import { isInsideRings } from '../geometry';
+import { packPolylines } from './pack-polylines';
 import { type Square, WAYPOINT_SPACING_M } from './squares';
 import type { WalkableLine } from './walkable-lines';
 
@@ -86,9 +89,17 @@ function pairWaypoints({ transitNodes, accessNodes }: Waypoints): OsmNode[][] {
 export function buildSquareCrossings(
   square: Square,
   junctions: Set<OsmNode>,
-  isBlocked: (from: Coordinate, to: Coordinate) => boolean,
+  structures: PolylineSet,
+  { toPlanePoint }: Plane,
 ): WalkableLine[] {
-  return pairWaypoints(findWaypoints(square, junctions))
-    .filter(([from, to]) => isCentroidInside(square, [from, to]) && !isBlocked(from, to))
-    .map((nodes) => ({ nodes, tags: square.tags }));
+  const outlines = packPolylines(square.rings.map((ring) => ring.map(toPlanePoint)));
+  const crossesSet = (set: PolylineSet, [from, to]: OsmNode[]): boolean =>
+    crossesAnyPolyline(set, toPlanePoint(from), toPlanePoint(to));
+
+  const interiorPairs = pairWaypoints(findWaypoints(square, junctions)).filter(
+    (pair) => isCentroidInside(square, pair) && !crossesSet(outlines, pair),
+  );
+  const clearPairs = interiorPairs.filter((pair) => !crossesSet(structures, pair));
+  const isOpenCrossing = clearPairs.length === interiorPairs.length;
+  return clearPairs.map((nodes) => ({ nodes, tags: square.tags, isOpenCrossing }));
 }

@@ -7,6 +7,7 @@ import { isPassableNode, isWalkableWay } from './walkable-ways';
 export interface WalkableLine {
   nodes: OsmNode[];
   tags: OsmTags;
+  isOpenCrossing?: boolean;
 }
 
 export function collectWayLines(extract: OsmExtract): WalkableLine[] {
@@ -36,13 +37,14 @@ function disconnectBarrier(node: OsmNode): OsmNode {
 /** Splits `lines` at junctions and closed barriers, so that they connect only at their ends. */
 export function splitLines(lines: WalkableLine[]): WalkableLine[] {
   const junctions = findJunctions(lines);
-  return lines.flatMap(({ nodes, tags }) => {
+  return lines.flatMap((line) => {
+    const { nodes } = line;
     const parts: WalkableLine[] = [];
     let startIndex = 0;
     for (let index = 1; index < nodes.length; index++) {
       const node = nodes[index];
       if (index < nodes.length - 1 && !junctions.has(node) && isPassableNode(node.tags)) continue;
-      parts.push({ nodes: nodes.slice(startIndex, index + 1).map(disconnectBarrier), tags });
+      parts.push({ ...line, nodes: nodes.slice(startIndex, index + 1).map(disconnectBarrier) });
       startIndex = index;
     }
     return parts;
