@@ -1,30 +1,27 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/contexts/theme-context';
 
+// The shapes of design/logo.svg.
 const VIEWFINDER_PATH =
-  'M4 25V9a5 5 0 0 1 5-5h16M71 4h16a5 5 0 0 1 5 5v16M92 71v16a5 5 0 0 1-5 5H71M25 92H9a5 5 0 0 1-5-5V71';
+  'M0 24V9a9 9 0 0 1 9-9h15v8H8v16zM72 0h15a9 9 0 0 1 9 9v15h-8V8H72zM96 72v15a9 9 0 0 1-9 9H72v-8h16V72zM24 96H9a9 9 0 0 1-9-9V72h8v16h16z';
 const PIN_PATH =
-  'M48 76C41 67 29 53 29 40a19 19 0 0 1 38 0c0 13-12 27-19 36zM48 33a7 7 0 0 0 0 14a7 7 0 0 0 0-14z';
+  'M48 22a18.5 18.5 0 0 0-18.5 18.5C29.5 54.5 48 75 48 75s18.5-20.5 18.5-34.5A18.5 18.5 0 0 0 48 22zm0 12a6.5 6.5 0 1 1 0 13 6.5 6.5 0 0 1 0-13z';
+const LOGO_PATH = VIEWFINDER_PATH + PIN_PATH;
 
-function LogoShape({ color, transform }: { color: string; transform?: string }): ReactElement {
-  return (
-    <G transform={transform}>
-      <Path d={VIEWFINDER_PATH} fill="none" stroke={color} strokeWidth={8} />
-      <Path d={PIN_PATH} fill={color} fillRule="evenodd" />
-    </G>
-  );
-}
-
-/** A map pin in a viewfinder. */
 export function Logo({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        <LogoShape color={colors.emphasisShadow} transform="translate(4 4)" />
-        <LogoShape color={colors.primary} />
+        <Path
+          d={LOGO_PATH}
+          fillRule="evenodd"
+          fill={colors.emphasisShadow}
+          transform="translate(4 4)"
+        />
+        <Path d={LOGO_PATH} fillRule="evenodd" fill={colors.primary} />
       </Svg>
     </View>
   );
