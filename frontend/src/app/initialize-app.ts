@@ -15,7 +15,7 @@ import { loadSyncedData } from '@/features/sync';
 import { migrateDatabase } from '@/services/database/migrations';
 import { useDeviceState } from '@/services/device-state';
 
-const FONT_SOURCES = {
+export const FONT_SOURCES = {
   ...MaterialCommunityIcons.font,
   [FONTS.display]: Jersey25_400Regular,
   [FONTS.regular]: SpaceGrotesk_400Regular,

@@ -23,6 +23,7 @@ export { useDistanceLabel } from './hooks/use-distance-label';
 export { useFilteredPlaces, type PlaceSearchResult } from './hooks/use-place-search';
 export { useSearchPlaceholder } from './hooks/use-search-placeholder';
 export { useHasActiveFilter, useSharedFilter } from './hooks/use-shared-filter';
+export { formatDayAndMonth } from './services/format-local-date';
 export { formatShareText } from './services/format-share-text';
 export { clearFilters } from './store';
 export type { CatalogPlace } from './types';

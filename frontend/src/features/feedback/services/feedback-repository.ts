@@ -1,17 +1,15 @@
 import type { Feedback } from '@lookabout/domain';
 import type { Adapters } from '@/adapters';
 import type { SqlConnection, SqlValue } from '@/adapters/sqlite';
-import { runTransaction } from '@/services/database/transaction';
+import { runStatement, selectRows } from '@/services/database/transaction';
 import { useFeedbackStore, type FeedbackMessage } from '../store';
 
 export async function loadFeedbackMessages(sqlite: SqlConnection): Promise<void> {
-  const messages = await runTransaction(sqlite, () =>
-    sqlite.getAllAsync<FeedbackMessage>(
-      `SELECT id, topic, body, reply_email AS replyEmail, state, attempt_count AS attemptCount,
+  const messages = await selectRows<FeedbackMessage>(
+    sqlite,
+    `SELECT id, topic, body, reply_email AS replyEmail, state, attempt_count AS attemptCount,
               created_at AS createdAt
        FROM feedback_messages ORDER BY rowid DESC`,
-      [],
-    ),
   );
   useFeedbackStore.setState({ messages });
 }
@@ -21,7 +19,7 @@ async function writeMessage(
   statement: string,
   parameters: SqlValue[],
 ): Promise<void> {
-  await runTransaction(sqlite, () => sqlite.runAsync(statement, parameters));
+  await runStatement(sqlite, statement, parameters);
   await loadFeedbackMessages(sqlite);
 }
 
