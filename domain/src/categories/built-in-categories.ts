@@ -145,7 +145,7 @@ const NAMES_BY_CATEGORY_ID = new Map<string, Partial<Record<string, string>>>(
  * Returns the name of `category` in `language`, a tag such as "de" or "fr-CH". A category that the
  * operator created or renamed keeps its name.
  */
-export function getCategoryName(category: Category, language: string): string {
+export function getCategoryName(category: Pick<Category, 'id' | 'name'>, language: string): string {
   const names = NAMES_BY_CATEGORY_ID.get(category.id);
   if (names?.en !== category.name) return category.name;
   return names[language.split('-')[0]] ?? category.name;
