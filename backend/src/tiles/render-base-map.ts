@@ -83,7 +83,7 @@ export async function renderBaseMap(
 
   const tiles: Tile[] = [];
   for (const range of ranges) {
-    const searchLabels = createBoxSearch(await layOutLabels(labelSources, range));
+    const searchLabels = createBoxSearch(await layOutLabels(labelSources, features, range));
     for (const address of listTileAddresses(range)) {
       const content = findTileContent(address, searchFeatures, searchLabels);
       tiles.push(...(await Promise.all(renderers.map((renderTile) => renderTile(content)))));

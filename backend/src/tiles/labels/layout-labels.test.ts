@@ -11,6 +11,7 @@ import { layOutLabels } from './layout-labels';
 const BOUNDS = expandBounds(computeBounds([TOWN_CENTER]), 500);
 const STREET = { highway: 'residential', name: 'Millbrook Lane' };
 const CENTER = [0, 0];
+const CENTER_X_PX = projectCoordinate(TOWN_CENTER).x * getWorldSizePx(17);
 const WEST = [-30, 0];
 const EAST = [30, 0];
 const NORTH = [0, 30];
@@ -25,7 +26,7 @@ beforeEach(() => {
 async function listLabels(zoom = 17) {
   const range = getTileRange(BOUNDS, zoom);
   const features = await collectMapFeatures(builder.extract, getMercatorBox(range));
-  return layOutLabels(await collectLabelSources(builder.extract, features), range);
+  return layOutLabels(await collectLabelSources(builder.extract, features), features, range);
 }
 
 async function listLabelTexts(zoom = 17) {
@@ -95,6 +96,16 @@ it('does not name a tunnel', async () => {
   expect(await listLabelTexts()).toEqual([]);
 });
 
+it('moves the name of a river off a bridge', async () => {
+  const riverNodes = [builder.addNode([-150, 0]), builder.addNode([150, 0])];
+  builder.addWay(riverNodes, { waterway: 'river', name: 'Mill River' });
+  builder.addWay([SOUTH, NORTH], { highway: 'residential', bridge: 'yes' });
+
+  const [{ box }] = await listLabels();
+
+  expect(box.maxX).toBeLessThan(CENTER_X_PX);
+});
+
 it('names a district at low zooms only', async () => {
   builder.addNode(CENTER, { place: 'suburb', name: 'Old Town' });
 
@@ -115,10 +126,7 @@ it('centres the name of a lake on it', async () => {
 
   const [{ box }] = await listLabels();
 
-  expect(getBoxCenter(box).x).toBeCloseTo(
-    projectCoordinate(TOWN_CENTER).x * getWorldSizePx(17),
-    -1,
-  );
+  expect(getBoxCenter(box).x).toBeCloseTo(CENTER_X_PX, -1);
 });
 
 it('does not name an area that is small at the zoom', async () => {

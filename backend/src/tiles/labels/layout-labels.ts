@@ -1,5 +1,6 @@
 import { MAX_TILE_ZOOM, TILE_SIZE_PX, type MercatorPoint } from '@lookabout/domain';
 import { computeBox, containsBox, expandBox, scaleBox, type Box } from '../boxes';
+import type { MapFeature } from '../map-features';
 import { getWorldSizePx, type TileRange } from '../tile-grid';
 import { forEachInTimeSlices } from '../time-slices';
 import { CollisionGrid } from './collision-grid';
@@ -23,6 +24,9 @@ const DEFAULT_DENSITY: Density = { glyphRadiusEm: 0.95, minShareOnLine: 0.9, min
 /** No higher zoom can show a name that does not fit at this one. */
 const MAX_ZOOM_DENSITY: Density = { glyphRadiusEm: 0.6, minShareOnLine: 0.75, minAreaSizePx: 36 };
 
+/** The water-coloured halo of a river's name would interrupt a bridge within this distance. */
+const BRIDGE_RADIUS_PX = 12;
+
 export interface Label {
   name: LabelName;
   style: LabelStyle;
@@ -34,7 +38,8 @@ export interface Label {
 /** Accepts labels one by one, unless they overlap or repeat an accepted one. */
 class LabelLayout {
   readonly labels: Label[] = [];
-  private readonly collisionGrid = new CollisionGrid();
+  private readonly glyphGrid = new CollisionGrid();
+  private readonly bridgeGrid = new CollisionGrid();
   private readonly anchorsByText = new Map<string, MercatorPoint[]>();
   private readonly worldSizePx: number;
   private readonly mapBoxPx: Box;
@@ -44,6 +49,13 @@ class LabelLayout {
     this.worldSizePx = getWorldSizePx(range.zoom);
     this.mapBoxPx = scaleBox(range, TILE_SIZE_PX);
     this.density = range.zoom === MAX_TILE_ZOOM ? MAX_ZOOM_DENSITY : DEFAULT_DENSITY;
+  }
+
+  addBridge(points: MercatorPoint[]): void {
+    const linePx = new Polyline(points).scaleBy(this.worldSizePx);
+    for (let distancePx = 0; distancePx <= linePx.length; distancePx += BRIDGE_RADIUS_PX) {
+      this.bridgeGrid.addCircle({ ...linePx.getPointAt(distancePx), radiusPx: BRIDGE_RADIUS_PX });
+    }
   }
 
   addSource(source: LabelSource): void {
@@ -93,9 +105,10 @@ class LabelLayout {
 
     const radiusPx = style.fontSizePx * this.density.glyphRadiusEm;
     const circles = glyphs.map(({ x, y }) => ({ x, y, radiusPx }));
-    if (circles.some((circle) => this.collisionGrid.hasCollision(circle))) return;
+    if (circles.some((circle) => this.glyphGrid.hasCollision(circle))) return;
+    if (kind === 'river' && circles.some((circle) => this.bridgeGrid.hasCollision(circle))) return;
 
-    for (const circle of circles) this.collisionGrid.addCircle(circle);
+    for (const circle of circles) this.glyphGrid.addCircle(circle);
     this.anchorsByText.set(name.text, [...(this.anchorsByText.get(name.text) ?? []), anchorPx]);
     this.labels.push({ name, style, glyphs, box });
   }
@@ -105,8 +118,14 @@ class LabelLayout {
  * Lays out `sources`, which are in descending priority, once for all tiles of `range`. Adjacent
  * tiles draw the same glyphs, so a label crosses their edge intact.
  */
-export async function layOutLabels(sources: LabelSource[], range: TileRange): Promise<Label[]> {
+export async function layOutLabels(
+  sources: LabelSource[],
+  features: MapFeature[],
+  range: TileRange,
+): Promise<Label[]> {
   const layout = new LabelLayout(range);
+  const bridges = features.filter(({ level }) => level === 'bridge');
+  for (const points of bridges.flatMap(({ paths }) => paths)) layout.addBridge(points);
   await forEachInTimeSlices(sources, (source) => {
     const { minZoom, maxZoom } = LABEL_STYLES[source.kind];
     if (range.zoom >= minZoom && range.zoom <= maxZoom) layout.addSource(source);
