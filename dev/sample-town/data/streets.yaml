@@ -1,11 +1,6 @@
-# Each key is described in ../town-data.ts. The two bridges are in places/sights.yaml.
+# Each key is described in ../town-data.ts. The square and the bridges are in places/sights.yaml.
 
 # The old town
-- name: Market Square
-  highway: pedestrian
-  area: yes
-  houses: terraced
-  outline: -43,4 -38,32 -5,38 34,36 42,0 36,-30 -8,-34 -40,-26
 - name: Market Square
   highway: pedestrian
   line: -43,4 0,0 42,0
@@ -17,7 +12,7 @@
   line: -40,-26 0,0 34,36
 - name: Market Square
   highway: pedestrian
-  line: -8,-34 0,0 -5,38
+  line: -8,-34 0,0 -4,30
 - name: High Street
   highway: pedestrian
   houses: terraced
@@ -128,7 +123,7 @@
   line: 300,25 430,18 560,65 680,100
 - name: Priory Road
   highway: secondary
-  line: 680,100 790,104 1000,150
+  line: 680,100 790,104 1000,150 1350,330 1800,380 2600,700
 - name: Castle Hill
   highway: tertiary
   houses: detached
@@ -171,14 +166,14 @@
   line: -320,38 -420,62 -540,100
 - name: Westgate Road
   highway: secondary
-  line: -540,100 -660,120 -800,165 -1000,190
+  line: -540,100 -660,120 -800,165 -1000,190 -1400,340 -1900,360 -2600,600
 - name: Orchard Road
   highway: tertiary
   houses: detached
   line: -70,262 -85,360 -60,470 -72,530
 - name: Orchard Road
   highway: tertiary
-  line: -72,530 -95,620 -70,850
+  line: -72,530 -95,620 -70,850 -180,1200 -120,1700 -300,2600
 - name: Hop Pole Lane
   highway: residential
   houses: detached
@@ -222,7 +217,13 @@
   line: 417,-148 440,-182 455,-290 400,-400 320,-436 140,-466 50,-470 -150,-455 -350,-430
 - name: Foundry Road
   highway: secondary
-  line: -350,-430 -600,-385 -800,-410 -1000,-400
+  line: -350,-430 -600,-385 -800,-410 -1000,-400 -1500,-480 -2000,-430 -2600,-620
+- name: Fleece Lane
+  highway: unclassified
+  line: -350,-430 -400,-500 -395,-770 -250,-1100 -300,-1600 -100,-2600
+- name: Hollow Way
+  highway: unclassified
+  line: -70,850 300,810 720,830 1050,640 1350,330
 - name: Albion Terrace
   highway: residential
   houses: terraced

@@ -1,5 +1,5 @@
 import Color from 'color';
-import { COLORS, FOLIAGE_COLORS } from './palette';
+import { COLORS, FOLIAGE_COLORS, shadeColor } from './palette';
 import { joinMarkup, type Markup } from './svg';
 
 export interface Light {
@@ -12,6 +12,8 @@ export interface Light {
   /** The colours that a black and a white surface take on. */
   blackPoint: string;
   whitePoint: string;
+  /** The white point of a picture's subject: floodlit at night, or in the last sunlight. */
+  subjectWhitePoint?: string;
   celestialBody: 'sun' | 'moon' | null;
   areLampsOn: boolean;
   foliage: string[];
@@ -53,12 +55,14 @@ export const LIGHTS = {
   },
   sunset: {
     ...DAY,
-    sky: ['#4b3f8f', '#c8608c', '#fb9468', '#ffd98a'],
+    sky: ['#393583', '#b0508e', '#f67d68', '#ffc873'],
     cloud: ['#ffc596', '#e57f8c'],
     water: ['#f7ac7c', '#4a3d86'],
-    haze: '#d9829a',
+    haze: '#b96a9e',
     blackPoint: '#240f3e',
-    whitePoint: '#ffc598',
+    whitePoint: '#f7bfa6',
+    subjectWhitePoint: '#ffe9c0',
+    foliage: ['#0c4650', '#146e58', '#3c9a50', '#96c84a'],
     celestialBody: 'sun',
     areLampsOn: true,
   },
@@ -69,7 +73,8 @@ export const LIGHTS = {
     water: ['#31509a', '#0b1440'],
     haze: '#2f4a91',
     blackPoint: '#050824',
-    whitePoint: '#7684c6',
+    whitePoint: '#8290d2',
+    subjectWhitePoint: '#ecc79f',
     celestialBody: 'moon',
     areLampsOn: true,
   },
@@ -107,4 +112,18 @@ export function applyLight(light: Light, hazeRatio: number, content: Markup): st
     litColors.set(surfaceColor, litColor);
     return litColor;
   });
+}
+
+/** Makes `content` stand out from its surroundings after sunset. */
+export function applySubjectLight(light: Light, content: Markup): string {
+  return applyLight(
+    { ...light, whitePoint: light.subjectWhitePoint ?? light.whitePoint },
+    0,
+    content,
+  );
+}
+
+/** Lights `content` as a surface that faces away from the sun. */
+export function applyShade(light: Light, content: Markup): string {
+  return applyLight({ ...light, whitePoint: shadeColor(light.whitePoint) }, 0, content);
 }

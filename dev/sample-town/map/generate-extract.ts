@@ -38,7 +38,7 @@ function addFeature(document: OsmDocument, feature: Feature, houses: House[]): s
 /** Returns the town as the text of an `.osm` file, and its places with their ids in that file. */
 export function generateExtract(town: TownData): { xml: string; places: MappedPlace[] } {
   const baseMap = [...town.baseMap, ...town.baseMap.flatMap(getWaterAreas)];
-  const houses = generateHouses([...baseMap, ...town.places]);
+  const houses = generateHouses([...town.places, ...baseMap]);
   const document = new OsmDocument();
   const places = town.places.map((place) => ({
     ...place,

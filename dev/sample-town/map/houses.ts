@@ -43,7 +43,7 @@ const HOUSE_DIMENSIONS: Record<NonNullable<Feature['houses']>, HouseDimensions> 
     gapM: [5, 12],
   },
 };
-const RANDOM_SEED = 1;
+
 const CORRIDOR_WIDTH_M = 12;
 const RETRY_STEP_M = 1.5;
 /** Where a plot is tested for obstacles, as fractions of its width and depth. */
@@ -117,12 +117,12 @@ function getStreetSides({ houses, line, outline, tags }: Feature): StreetSide[] 
 /** Lines the streets among `features` with houses. An earlier street gets the corner plots. */
 export function generateHouses(features: Feature[]): House[] {
   const obstacles = new Obstacles();
-  for (const { line, outline } of features) {
+  for (const { line, outline, tags } of features) {
     if (line) obstacles.addRing(bufferLine(line, CORRIDOR_WIDTH_M));
-    if (outline) obstacles.addRing(outline);
+    if (outline && tags.landuse !== 'residential') obstacles.addRing(outline);
   }
-  const random = createRandom(RANDOM_SEED);
+
   return features
     .flatMap(getStreetSides)
-    .flatMap((side) => buildStreetSide(side, obstacles, random));
+    .flatMap((side, index) => buildStreetSide(side, obstacles, createRandom(index)));
 }

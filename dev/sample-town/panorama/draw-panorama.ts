@@ -85,11 +85,11 @@ function createProps(random: Random): Prop[] {
     ...scatterProps([356, 44, 90, 188, 267], [13, 17], drawStreetLamp),
     ...scatterProps([122, 232, 72], [22, 26], drawBench),
     ...scatterProps(spreadBearings(22), [7.5, 12], () => turnRandomly(drawPerson(random))),
-    ...scatterProps(spreadBearings(15), [18, 29], (index) =>
-      turnRandomly([drawPerson(random), index % 4 === 0 ? drawAt(50, 2, 1, drawDog()) : []]),
+    ...scatterProps([350, 13, 53, 88, 139, 146, 177, 200, 249, 269, 301, 326], [20, 27], (index) =>
+      turnRandomly([drawPerson(random), index % 5 === 1 ? drawAt(50, 2, 1, drawDog()) : []]),
     ),
-    ...scatterProps([341, 38, 100, 160, 222, 284], [33, 38], () => drawPlanter(random)),
-    ...scatterProps(spreadBearings(24), [38, 50], () =>
+    ...scatterProps([337, 36, 102, 162, 214, 286], [33, 38], () => drawPlanter(random)),
+    ...scatterProps(spreadBearings(15), [38, 50], () =>
       drawAt(0, 0, 0.65, turnRandomly(drawPigeon())),
     ),
   ];

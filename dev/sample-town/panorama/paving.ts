@@ -6,11 +6,11 @@ import { getPanoramaXs, getPanoramaY, getRingPath, PANORAMA_UNITS_PER_DEGREE } f
 
 /** Higher than a person's eye, so that the square has visible depth. */
 const CAMERA_HEIGHT_M = 3;
-const SLAB_SIZE_M = 0.56;
+const SLAB_SIZE_M = 0.62;
 const JOINT_WIDTH_M = 0.035;
 /** Slabs thin out between these distances, beyond which the ground has their mean colour. */
 const FADE_START_M = 7;
-const FADE_END_M = 18;
+const FADE_END_M = 15;
 const SLAB_COLORS = ['#ecd8b6', '#e6cfab', '#f1e0c2', '#e2c7a6', '#e4d3ba'];
 const JOINT_COLOR = '#cbb090';
 /** Corners and edge midpoints, because the projection bends straight edges. */

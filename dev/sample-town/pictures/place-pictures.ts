@@ -5,7 +5,7 @@ import type { Feature } from '../town-data';
 import { PICTURE_HEIGHT, PICTURE_WIDTH, type Scene } from './backdrops';
 import { drawShopfront } from './shopfront/shopfront';
 
-export interface Picture {
+interface Picture {
   caption: string;
   svg: string;
 }
@@ -15,17 +15,19 @@ function drawPicture(scene: Scene, light: Light, seed: number): string {
   return createSvgDocument(PICTURE_WIDTH, PICTURE_HEIGHT, content);
 }
 
-/** Draws the `pictures` or the `shopfront` of `place`. `seed` varies their details. */
-export function drawPlacePictures({ tags, pictures, shopfront }: Feature, seed: number): Picture[] {
-  if (shopfront) {
-    const scene: Scene = (_light, random) =>
-      drawShopfront({ ...shopfront, name: tags.name }, random);
-    return [
-      { caption: `${tags.name} from the street`, svg: drawPicture(scene, shopfront.light, seed) },
-    ];
-  }
-  return pictures.map(({ scene, light, caption }, index) => ({
-    caption,
-    svg: drawPicture(scene, light, seed + index),
-  }));
+function getShopfrontPictures({ tags, shopfront }: Feature): Feature['pictures'] {
+  if (!shopfront) return [];
+  const scene: Scene = (light, random) =>
+    drawShopfront({ ...shopfront, name: tags.name }, light, random);
+  return [{ scene, light: shopfront.light, caption: `${tags.name} from the street` }];
+}
+
+/** Draws the `shopfront` and then the `pictures` of `place`. `seed` varies their details. */
+export function drawPlacePictures(place: Feature, seed: number): Picture[] {
+  return [...getShopfrontPictures(place), ...place.pictures].map(
+    ({ scene, light, caption }, index) => ({
+      caption,
+      svg: drawPicture(scene, light, seed + index),
+    }),
+  );
 }

@@ -1,4 +1,4 @@
-import { applyLight, type Light } from '../drawing/light';
+import { applyShade, type Light } from '../drawing/light';
 import {
   ACCENT_COLORS,
   COLORS,
@@ -158,10 +158,10 @@ function drawFacade(index: number, colorOffset: number, random: Random): Markup 
 export function drawStreetPerspective(light: Light, random: Random): Markup {
   const drawSide = (colorOffset: number): Markup =>
     drawSeries(PARTY_WALL_DEPTHS.length - 1, (index) => drawFacade(index, colorOffset, random));
-  const shadedLight = { ...light, whitePoint: shadeColor(light.whitePoint) };
+
   return drawAt(VANISHING_POINT.x, VANISHING_POINT.y, 1, [
     drawPath('M-173 62h90l-30 14 50 8-70 16 70 16-100 18 90 24-130 24 100 34-90 24H-660z', SHADOW),
-    applyLight(shadedLight, 0, drawSide(0)),
+    applyShade(light, drawSide(0)),
     drawMirrored(drawSide(5)),
   ]);
 }

@@ -3,7 +3,7 @@
 - name: Café Amélie
   amenity: cafe
   cuisine: french
-  address: 5 Market Square
+  address: 7 Market Square
   opening_hours: Mo-Sa 07:30-18:00; Su 09:00-16:00
   wheelchair: yes
   phone: +44 1632 960156
@@ -13,6 +13,8 @@
     Bowls of coffee, a proper tarte Tatin and the sunniest tables on the square. Blankets come out
     in October.
   shopfront: { paint: teal, display: coffee, light: day }
+  pictures:
+    - { scene: coffee-table, light: day, caption: Breakfast on the square }
 
 - name: The Copper Kettle
   amenity: cafe
@@ -56,6 +58,8 @@
   wheelchair: yes
   description: >-
     The old ladies' waiting room, with its coal fire and a tea urn older than the staff.
+  pictures:
+    - { scene: coffee-table, light: day, caption: Breakfast before the first train }
 
 - name: Bandstand Café
   amenity: cafe
@@ -109,6 +113,8 @@
     The pasta is rolled in the window each morning. The menu is short, handwritten and not open to
     negotiation.
   shopfront: { paint: red, display: dining, light: night }
+  pictures:
+    - { scene: dinner-table, light: day, caption: Tagliolini with tomato and basil }
 
 - name: The Salt Cellar
   amenity: restaurant
@@ -159,7 +165,7 @@
 
 - name: Pargeter's Bakery
   shop: bakery
-  address: 9 Market Square
+  address: 5 Market Square
   opening_hours: Mo-Fr 06:00-16:00; Sa 06:00-14:00; PH off
   wheelchair: yes
   phone: +44 1632 960240
@@ -206,7 +212,7 @@
 
 - name: The Undercroft
   amenity: bar
-  address: 4 Pie Corner
+  address: 3 Pie Corner
   opening_hours: We-Th 18:00-24:00, Fr-Sa 18:00-02:00
   wheelchair: no
   email: hello@undercroft.example

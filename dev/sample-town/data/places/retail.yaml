@@ -11,7 +11,6 @@
     Held by a charter of 1227. Forty stalls sell cheese, perry, plants and socks; the prices fall
     and the shouting rises after two o'clock.
   pictures:
-    - { scene: market-square, light: day, caption: Market day }
     - { scene: market-stall, light: day, caption: Fruit and vegetables from the valley }
     - { scene: market-square, light: sunset, caption: The last customers of the day }
 

@@ -107,6 +107,18 @@
     - { scene: museum-gallery, light: day, caption: The Great Withen Ammonite }
     - { scene: museum, light: night, caption: A late opening }
 
+- name: Market Square
+  highway: pedestrian
+  area: yes
+  houses: terraced
+  outline: -43,4 -38,32 -5,38 34,36 42,0 36,-30 -8,-34 -40,-26
+  wheelchair: yes
+  description: >-
+    Seven streets meet here, and no two of the houses between them are the same age. Cars were
+    banished in 1994, since when the café tables have advanced by about a metre a year.
+  pictures:
+    - { scene: market-square, light: day, caption: 'The square, the spire and the castle' }
+
 - name: Market Cross
   historic: monument
   tourism: attraction
@@ -242,7 +254,7 @@
 
 - name: The Worshipful Company of Glovers and Leatherworkers' Heritage Gallery
   tourism: museum
-  address: 5 Glovers' Lane
+  address: 3 Glovers' Lane
   opening_hours: '"Ring the bell when the flag is out"'
   wheelchair: no
   phone: +44 1632 960149

@@ -4,6 +4,7 @@ import {
   drawAt,
   drawCircle,
   drawLine,
+  drawMirrored,
   drawPath,
   drawRadially,
   drawRect,
@@ -14,7 +15,7 @@ import {
 } from '../svg';
 import { drawCurtainWall } from './fortifications';
 import { drawClock, drawStonework, drawWall } from './masonry';
-import { drawFoliage } from './plants';
+import { drawIvy } from './plants';
 
 const STAINED_GLASS = {
   blue: '#2456c4',
@@ -132,13 +133,7 @@ export function drawPrioryRuins(random: Random): Markup {
       drawPath(`M${x - 4} 0v-130l4-14v-96l10-22 10 22V0z`, COLORS.paleStone),
       drawPath(`M${x + 20} 0v-240l11 22V0z`, SOFT_SHADOW),
     ]),
-    [
-      [-246, -160, 26],
-      [-204, -174, 22],
-      [-276, -100, 24],
-      [196, -146, 26],
-      [226, -84, 24],
-      [92, -290, 18],
-    ].map(([x, y, radius]) => drawFoliage(x, y, radius, random)),
+    drawAt(-284, 0, 1, drawIvy(180, random)),
+    drawAt(232, 0, 1, drawMirrored(drawIvy(170, random))),
   ];
 }

@@ -20,6 +20,8 @@ function drawHead(skinColor: string, random: Random): Markup {
   return [
     drawRect(-2, -88, 5, 8, shadeColor(skinColor)),
     drawEllipse(1, -92, 6.2, 7.4, skinColor),
+    drawPath('M6.6-93l2 3.4-2.4 1z', skinColor),
+    drawCircle(4.4, -92.2, 0.7, COLORS.iron),
     shortHair,
     random.pickItem([
       [],

@@ -1,6 +1,5 @@
 import type { Random } from '../../random';
 import {
-  ACCENT_COLORS,
   COLORS,
   HIGHLIGHT,
   ROOF_COLORS,
@@ -24,6 +23,16 @@ import { drawBlossoms, drawFoliage } from './plants';
 export const HOUSE_WIDTH = 150;
 const GROUND_FLOOR_HEIGHT = 84;
 const STOREY_HEIGHT = 62;
+/** The paint that suits each of `WALL_COLORS`. */
+const SHOP_COLORS = [
+  COLORS.red,
+  COLORS.green,
+  COLORS.blue,
+  '#8a3a62',
+  COLORS.teal,
+  COLORS.gold,
+  '#26407a',
+];
 
 /** A sash window of 24 by 36 whose sill is centred on (`x`, `y`). */
 export function drawWindow(x: number, y: number, random: Random): Markup {
@@ -144,7 +153,7 @@ function drawTimberFrame(): Markup {
 }
 
 /** The front of a town house with a shop, centred on x = 0. */
-export function drawHouse(upperStoreyCount: number, wallColor: string, random: Random): Markup {
+function drawHouse(upperStoreyCount: number, wallColor: string, random: Random): Markup {
   const isTimbered = wallColor === WALL_COLORS[0] || wallColor === WALL_COLORS[4];
   const drawRoof = isTimbered
     ? drawPointedGable
@@ -162,7 +171,7 @@ export function drawHouse(upperStoreyCount: number, wallColor: string, random: R
       drawAt(0, -GROUND_FLOOR_HEIGHT - index * STOREY_HEIGHT, 1, drawStorey(index)),
     ),
     drawAt(0, -height, 1, drawRoof(wallColor, random.pickItem(ROOF_COLORS))),
-    drawGroundFloor(random.pickItem(ACCENT_COLORS), random),
+    drawGroundFloor(SHOP_COLORS[WALL_COLORS.indexOf(wallColor)], random),
     drawPath(`M-75 0V${-height}l9 14V0z`, SOFT_SHADOW),
   ];
 }

@@ -120,7 +120,9 @@ export function drawCupola(): Markup {
     [-9, 9].map((x) => drawPath(getRoundArchPath(x, -8, 11, 28), COLORS.litGlass)),
     drawPath('M-25-44q2-24 20-30l5-12 5 12q18 6 20 30z', '#5fb8a2'),
     drawPath('M0-86l5 12q18 6 20 30h-5V0h-6v-44q0-20-14-42z', SOFT_SHADOW),
-    drawLine('M0-86v-24M-11-101h22l-5-4', COLORS.gold, 2.4),
+    drawLine('M0-86v-24', COLORS.gold, 2.4),
+    drawPath('M0-109h17l-5 4 5 4H0z', COLORS.gold),
+    drawCircle(0, -90, 3.6, COLORS.gold),
   ];
 }
 

@@ -10,6 +10,7 @@ import {
   drawRect,
   drawRotated,
   drawSeries,
+  joinMarkup,
   type Markup,
 } from '../svg';
 
@@ -26,34 +27,52 @@ function drawLeafMass(x: number, y: number, radius: number, fill: string, random
   return drawPath(`M${[...points, points[0]].join(`A${arcRadius} ${arcRadius} 0 0 1 `)}`, fill);
 }
 
-/** A clump of leaves that is lit from the upper left. */
+type Clump = [x: number, y: number, radius: number];
+
+/** Paints one tone of all `clumps` at a time, so that they merge. The light is from the upper left. */
+function drawCanopy(clumps: Clump[], random: Random): Markup {
+  return FOLIAGE_COLORS.map((color, toneIndex) =>
+    clumps.map(([x, y, radius]) => {
+      const shift = radius * toneIndex * random.getNumber(0.11, 0.17);
+      return drawLeafMass(x - shift, y - shift, radius * (1 - toneIndex * 0.22), color, random);
+    }),
+  );
+}
+
 export function drawFoliage(x: number, y: number, radius: number, random: Random): Markup {
-  return [
-    drawLeafMass(x, y, radius, DEEP_LEAF, random),
-    drawLeafMass(x - radius * 0.12, y - radius * 0.16, radius * 0.82, DARK_LEAF, random),
-    drawLeafMass(x - radius * 0.28, y - radius * 0.32, radius * 0.56, LEAF, random),
-    drawLeafMass(x - radius * 0.42, y - radius * 0.46, radius * 0.28, BRIGHT_LEAF, random),
-  ];
+  return drawCanopy([[x, y, radius]], random);
+}
+
+function drawLooseLeaves(color: string, random: Random): string {
+  const leaves = drawSeries(34, () => {
+    const [angleRad, distance] = [random.getNumber(0, 2 * Math.PI), random.getNumber(20, 104)];
+    return `M${Math.round(Math.cos(angleRad) * distance)} ${Math.round(Math.sin(angleRad) * distance * 0.8 - 182)}q0-5 7-5q0 5-7 5z`;
+  });
+  return drawPath(joinMarkup(leaves), color);
 }
 
 export function drawTree(random: Random): Markup {
-  const clumps = [
-    [4, -232, 56],
-    [56, -186, 56],
-    [-52, -184, 58],
-    [76, -132, 46],
-    [4, -156, 54],
-    [-68, -124, 46],
-  ];
+  const drawTier = (y: number, xs: number[]): Markup =>
+    drawCanopy(
+      xs.map((x) => [
+        x + random.getNumber(-7, 7),
+        y + random.getNumber(-13, 13),
+        random.getNumber(28, 42),
+      ]),
+      random,
+    );
   return [
     drawEllipse(50, 0, 96, 9, SOFT_SHADOW),
+    drawLeafMass(6, -168, 98, DEEP_LEAF, random),
     drawPath(
       'M-15 0q9-30 6-72l-36-44 8-4 34 32 4-50h10v56l36-36 6 6-42 48q-2 40 7 64z',
       COLORS.timber,
     ),
-    clumps.map(([x, y, radius]) =>
-      drawFoliage(x + random.getNumber(-8, 8), y + random.getNumber(-7, 7), radius, random),
-    ),
+    drawTier(-246, [-22, 18]),
+    drawTier(-212, [-58, -20, 20, 56]),
+    drawTier(-170, [-82, -44, -6, 48, 82]),
+    drawTier(-128, [-84, -48, 50, 86]),
+    [DARK_LEAF, LEAF, BRIGHT_LEAF].map((color) => drawLooseLeaves(color, random)),
   ];
 }
 
@@ -70,21 +89,28 @@ export function drawPoplar(): Markup {
 
 /** Bushes or distant tree tops from the origin to `width`. */
 export function drawThicket(width: number, random: Random): Markup {
-  return drawSeries(Math.ceil(width / 52), (index) =>
-    drawFoliage(index * 52, random.getNumber(-34, -12), random.getNumber(34, 54), random),
-  );
+  const drawRow = (pitch: number, minY: number, maxY: number): Markup =>
+    drawCanopy(
+      Array.from({ length: Math.ceil(width / pitch) }, (_, index) => [
+        (index + random.getNumber(-0.3, 0.3)) * pitch,
+        random.getNumber(minY, maxY),
+        random.getNumber(28, 54),
+      ]),
+      random,
+    );
+  return [drawRow(74, -54, -26), drawRow(48, -22, -4)];
 }
 
 export function drawBlossoms(width: number, height: number, random: Random): Markup {
-  const colors = [random.pickItem(FLOWER_COLORS), random.pickItem(FLOWER_COLORS.slice(0, 2))];
-  return drawSeries(Math.round((width * height) / 110), () =>
-    drawCircle(
-      random.getNumber(-width / 2, width / 2),
-      random.getNumber(-height, 0),
-      random.getNumber(2.6, 4.8),
-      random.pickItem(colors),
-    ),
-  );
+  const colors = [random.pickItem(FLOWER_COLORS.slice(0, 2)), random.pickItem(FLOWER_COLORS)];
+  return colors.map((color, index) => {
+    const dots = drawSeries(
+      Math.round((width * height) / 170),
+      () =>
+        `M${Math.round(random.getNumber(-width / 2, width / 2))} ${Math.round(random.getNumber(-height, 0))}h.1`,
+    );
+    return drawLine(joinMarkup(dots), color, 8 - index * 2.5);
+  });
 }
 
 export function drawPlanter(random: Random): Markup {
@@ -158,4 +184,19 @@ export function drawBough(random: Random): Markup {
     drawLeaves(LEAF, 40),
     drawLeaves(BRIGHT_LEAF, 12),
   ];
+}
+
+/** A climber that leans to the right and narrows towards `height`. */
+export function drawIvy(height: number, random: Random): Markup {
+  return drawSeries(Math.round(height / 3), () => {
+    const ratio = random.getNumber(0, 1);
+    const x = ratio * 44 + random.getNumber(-26, 26) * (1.3 - ratio);
+    return drawLeafMass(
+      x,
+      -ratio * height,
+      random.getNumber(8, 15),
+      random.pickItem([DEEP_LEAF, DARK_LEAF, LEAF]),
+      random,
+    );
+  });
 }

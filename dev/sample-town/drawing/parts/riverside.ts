@@ -18,7 +18,7 @@ import {
 import { drawPeople, drawPerson, drawSeatedPerson } from './figures';
 import { drawWindow, drawWindowBox } from './houses';
 import { drawStonework, drawWall } from './masonry';
-import { drawFoliage } from './plants';
+import { drawIvy } from './plants';
 import { drawStreetLamp } from './street-furniture';
 
 /** Three arches from x = -700 to 700, standing on the waterline. */
@@ -186,12 +186,8 @@ export function drawMill(random: Random): Markup {
     drawLine('M-192-182L-70-333 52-182', COLORS.timber, 9),
     [-94, -46].map((x) => drawWindow(x, -208, random)),
     drawCircle(-70, -278, 11, COLORS.litGlass),
-    [
-      [-172, -40, 30],
-      [-176, -92, 24],
-      [-168, -136, 19],
-      [244, -22, 34],
-    ].map(([x, y, radius]) => drawFoliage(x, y, radius, random)),
+    drawAt(-196, 0, 1, drawIvy(170, random)),
+    drawAt(262, 0, 1, drawMirrored(drawIvy(110, random))),
     drawClipped('M-200-200H80V0H-200z', drawAt(-70, -78, 1, drawWaterwheel())),
     drawSeries(70, () =>
       drawCircle(

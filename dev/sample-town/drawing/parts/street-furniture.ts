@@ -84,7 +84,7 @@ export function drawCrate(variant: number): Markup {
     drawRect(-22, -15, 44, 15, '#dba867'),
     drawPath('M-22-8h44v1.4h-44zM18-15h4V0h-4z', SHADOW),
     drawRect(-7, -12, 14, 8, COLORS.iron),
-    drawLine('M-4-9h8m-7 2.600h5', COLORS.white, 0.8),
+    drawLine('M-4-9h8m-7 2.6h5', COLORS.white, 0.8),
   ];
 }
 

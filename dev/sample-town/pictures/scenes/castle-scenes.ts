@@ -1,4 +1,4 @@
-import { applyLight, fixColor, type Light } from '../../drawing/light';
+import { applyLight, applySubjectLight, fixColor, type Light } from '../../drawing/light';
 import { COLORS, SOFT_SHADOW } from '../../drawing/palette';
 import { drawChurch } from '../../drawing/parts/churches';
 import { drawPeople } from '../../drawing/parts/figures';
@@ -38,15 +38,17 @@ export const drawCastleHill: Scene = (light, random) => [
     'M580 520h44q-10 26 60 44t-20 70t-10 110h-80q-50-80 50-120t-4-50t-40-54z',
     COLORS.paving,
   ),
-  drawAt(602, 524, 1.12, drawCastle(random)),
+  applySubjectLight(light, drawAt(602, 524, 1.12, drawCastle(random))),
   applyLight(
     light,
     0.12,
     [
-      [230, 590, 250],
-      [830, 590, 250],
-      [120, 660, 440],
-      [790, 665, 440],
+      [220, 570, 200],
+      [880, 566, 200],
+      [160, 620, 380],
+      [810, 618, 380],
+      [70, 670, 520],
+      [770, 672, 520],
       [0, 725, 640],
       [740, 730, 640],
     ].map(([x, y, width]) => drawAt(x, y, 0.8, drawThicket(width, random))),
@@ -111,7 +113,7 @@ function drawFields(light: Light, random: Random): Markup {
     const swell = row % 2 === 0 ? 44 : -44;
     const ridgePath = `M0 ${topY}q300 ${-swell} 600 0t600 0V900H0z`;
     const fields = drawSeries(9, (index) => {
-      const path = `M${index * 170 - 200 + random.getNumber(-40, 40)} ${topY - 40}l${(index - 3) * 70} 220H1800v-220z`;
+      const path = `M${index * 170 - 200 + random.getNumber(-40, 40)} ${topY - 40}l${(index - 3) * 100} 320H1900v-320z`;
       return [
         drawPath(path, fieldColors[(index + row * 2) % fieldColors.length]),
         drawLine(path, COLORS.green, 3 + row),
@@ -153,9 +155,9 @@ export const drawValley: Scene = (light, random) => [
     ].map(([x, y, width]) => drawAt(x, y, 0.38, drawRooftops(width, random))),
     drawAt(190, 714, 0.3, drawThicket(2250, random)),
   ]),
-  drawAt(860, 300, 1.05, drawBalloon(COLORS.red)),
+  drawAt(930, 370, 1.05, drawBalloon(COLORS.red)),
   applyLight(light, 0.25, drawAt(560, 300, 0.42, drawBalloon(COLORS.teal))),
-  drawGradient('M0 790q300-40 620 40t580 10v60H0z', [COLORS.darkGrass, COLORS.green]),
+  drawGradient('M0 800q300-44 620 30q300 56 580-10v80H0z', [COLORS.darkGrass, COLORS.green]),
   drawAt(50, 850, 1.7, drawTree(random)),
   drawAt(270, 840, 1.2, drawBench()),
   drawPeople(

@@ -1,7 +1,8 @@
-import { applyLight } from '../../drawing/light';
+import { applyShade, applySubjectLight } from '../../drawing/light';
 import { COLORS, shadeColor, SOFT_SHADOW } from '../../drawing/palette';
 import { drawChurch, drawPrioryRuins, drawRoseWindow } from '../../drawing/parts/churches';
 import { drawPeople } from '../../drawing/parts/figures';
+import { drawColumn } from '../../drawing/parts/masonry';
 import { drawBough, drawThicket, drawTree, drawWildflowers } from '../../drawing/parts/plants';
 import {
   drawAt,
@@ -13,6 +14,7 @@ import {
   drawPath,
   drawRect,
   drawSeries,
+  drawTranslucent,
   getPointedArchPath,
   getRoundArchPath,
   type Markup,
@@ -62,7 +64,7 @@ export const drawChurchStreet: Scene = (light, random) => [
   drawSky(light, 720, [480, 470], random),
   drawTreeLine(light, 716, random),
   drawCobbles(710, random),
-  applyLight(light, 0.08, drawAt(610, 716, 1.14, drawChurch(random))),
+  applySubjectLight(light, drawAt(610, 716, 1.14, drawChurch(random))),
   drawStreetPerspective(light, random),
   drawPeople(
     [
@@ -106,6 +108,13 @@ export const drawNave: Scene = (_light, random) => {
         `${random.pickItem(glassColors)}80`,
       ),
     ),
+    [0, 1, 2].map((index) =>
+      drawGradient(`M${450 + index * 110} 300h70l${60 + index * 40} 600h-150z`, [
+        '#ffe9c000',
+        '#ffe9c030',
+        '#ffe9c008',
+      ]),
+    ),
     vaultColors.map((color, index) => {
       const archPath = getPointedArchPath(
         600,
@@ -116,6 +125,17 @@ export const drawNave: Scene = (_light, random) => {
       return [
         drawPath(`M0-400H1200V${800 + index * 50}H0z${archPath}`, color),
         drawLine(archPath.replace('z', ''), '#ffd9a038', 12),
+        [-1, 1].map((side) =>
+          drawTranslucent(
+            0.42 - index * 0.1,
+            drawColumn(
+              600 + side * (345 + index * 110),
+              800 + index * 50,
+              40 + index * 8,
+              330 + index * 70,
+            ),
+          ),
+        ),
       ];
     }),
     drawSeries(3, (row) =>
@@ -136,7 +156,14 @@ export const drawPriory: Scene = (light, random) => [
   drawTreeLine(light, 770, random),
   drawLawn(756, random),
   drawPath('M130 780h940l130 70H700l-40-40H540l-20 40H200z', SOFT_SHADOW),
-  drawAt(600, 782, 1.6, drawPrioryRuins(random)),
+  drawAt(
+    600,
+    782,
+    1.6,
+    light.celestialBody === 'sun'
+      ? applyShade(light, drawPrioryRuins(random))
+      : drawPrioryRuins(random),
+  ),
   [60, 1010].map((x) => drawAt(x, 800, 1, drawThicket(200, random))),
   drawPeople(
     [

@@ -19,6 +19,7 @@ import {
   drawMuseumFront,
   drawWestGate,
 } from './street-scenes';
+import { drawCoffeeTable, drawDinnerTable } from './table-scenes';
 
 /** The scenes that the `pictures` of a place can name. */
 export const SCENES = {
@@ -27,6 +28,8 @@ export const SCENES = {
   'castle-steps': drawCastleSteps,
   'church-street': drawChurchStreet,
   churchyard: drawChurchyard,
+  'coffee-table': drawCoffeeTable,
+  'dinner-table': drawDinnerTable,
   'gate-street': drawGateStreet,
   guildhall: drawGuildhallFront,
   'jubilee-bridge': drawJubileeBridge,

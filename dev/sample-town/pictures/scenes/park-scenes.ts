@@ -1,4 +1,4 @@
-import { applyLight } from '../../drawing/light';
+import { applyLight, applySubjectLight } from '../../drawing/light';
 import { COLORS, FOLIAGE_COLORS, SOFT_SHADOW } from '../../drawing/palette';
 import { drawBandstand } from '../../drawing/parts/civic-buildings';
 import { drawDog, drawPeople, drawSwan } from '../../drawing/parts/figures';
@@ -64,7 +64,7 @@ export const drawParkPond: Scene = (light, random) => [
         [60, -24, 1.75],
         [1150, -24, 1.7],
       ].map(([x, y, scale]) => drawAt(x, y, scale, drawTree(random))),
-      drawAt(600, -30, 1.45, drawBandstand()),
+      applySubjectLight(light, drawAt(600, -30, 1.45, drawBandstand())),
       drawAt(880, -20, 0.8, drawBench()),
       drawPeople(
         [

@@ -1,4 +1,4 @@
-import { applyLight, fixColor, type Light } from '../../drawing/light';
+import { applyLight, applySubjectLight, fixColor, type Light } from '../../drawing/light';
 import { COLORS, shadeColor } from '../../drawing/palette';
 import { drawChurch, drawSteeple } from '../../drawing/parts/churches';
 import { drawPeople, drawSwan } from '../../drawing/parts/figures';
@@ -42,7 +42,9 @@ function drawSkyline(light: Light, random: Random): Markup {
     applyLight(light, 0.3, [
       drawPath('M480 0q130-120 190-290h320q70 150 210 190V0z', COLORS.darkGrass),
       drawAt(830, -286, 0.56, drawCastle(random)),
-      drawAt(640, -236, 0.6, drawThicket(740, random)),
+      drawSeries(3, (row) =>
+        drawAt(680 - row * 70, -262 + row * 32, 0.5, drawThicket(640 + row * 300, random)),
+      ),
     ]),
     applyLight(light, 0.2, [
       drawAt(330, -130, 0.66, drawChurch(random)),
@@ -63,7 +65,7 @@ export const drawOldBridge: Scene = (light, random) => [
     [
       drawAt(0, -20, 1, drawSkyline(light, random)),
       drawPath(getBandPath(-26, 0), fixColor(light.water[0])),
-      drawAt(600, 0, 0.94, drawStoneBridge(random)),
+      drawAt(600, 0, 0.94, applySubjectLight(light, drawStoneBridge(random))),
     ],
     random,
   ),
@@ -115,7 +117,7 @@ export const drawJubileeBridge: Scene = (light, random) => [
     [
       drawTreeLine(light, -20, random),
       drawPath(getBandPath(-24, 0), fixColor(light.water[0])),
-      drawAt(600, 0, 1.08, drawIronBridge(random)),
+      drawAt(600, 0, 1.08, applySubjectLight(light, drawIronBridge(random))),
       [-20, 1110].map((x) => drawAt(x, 0, 1.2, drawThicket(130, random))),
     ],
     random,

@@ -1,4 +1,4 @@
-import { applyLight, type Light } from '../../drawing/light';
+import { applyLight, applySubjectLight, type Light } from '../../drawing/light';
 import { COLORS, HIGHLIGHT, SHADOW } from '../../drawing/palette';
 import { drawSteeple } from '../../drawing/parts/churches';
 import { drawPeople } from '../../drawing/parts/figures';
@@ -89,7 +89,12 @@ export const drawStation: Scene = (light, random) => [
   drawPath(getBandPath(710, 790), '#8d7f86'),
   drawLine('M0 752H1200', COLORS.iron, 8),
   drawAt(352, 410, 1, drawSteam(light, random)),
-  drawAt(600, 748, 1.55, [drawAt(216, 0, 1, drawCarriage()), drawLocomotive()]),
+  drawAt(
+    600,
+    748,
+    1.55,
+    applySubjectLight(light, [drawAt(216, 0, 1, drawCarriage()), drawLocomotive()]),
+  ),
   drawCobbles(776, random),
   drawLine('M0 778H1200', COLORS.white, 9),
   drawAt(130, 860, 2.3, drawStreetLamp()),

@@ -1,4 +1,4 @@
-import { applyLight, type Light } from '../../drawing/light';
+import { applyLight, applySubjectLight, type Light } from '../../drawing/light';
 import { COLORS, SHADOW, SOFT_SHADOW } from '../../drawing/palette';
 import { drawSteeple } from '../../drawing/parts/churches';
 import { drawGuildhall, drawMarketCross, drawMuseum } from '../../drawing/parts/civic-buildings';
@@ -28,7 +28,7 @@ function drawStreetFront(light: Light, building: Markup, random: Random): Markup
     ),
     drawCobbles(734, random),
     drawPath('M260 750h700l170 36H380z', SOFT_SHADOW),
-    drawAt(600, 752, 1, building),
+    applySubjectLight(light, drawAt(600, 752, 1, building)),
     [190, 1010].map((x) => drawAt(x, 830, 1.7, drawStreetLamp())),
     [90, 1110].map((x) => drawAt(x, 880, 1.4, drawPlanter(random))),
     drawPeople(
@@ -68,7 +68,7 @@ export const drawWestGate: Scene = (light, random) => [
   drawAt(600, 770, 1.72, [
     [-360, 140].map((x) => drawCurtainWall(x, 220, 110, random)),
     drawPath('M148-110h20l50 110h-70zM-46 0h92l60 50H-20z', SHADOW),
-    drawTownGate(random),
+    applySubjectLight(light, drawTownGate(random)),
   ]),
   [-10, 930].map((x) =>
     drawAt(x, 790, 1.1, [
@@ -91,7 +91,7 @@ export const drawWestGate: Scene = (light, random) => [
 export const drawGateStreet: Scene = (light, random) => [
   drawSky(light, 720, [595, 640], random),
   drawCobbles(706, random),
-  applyLight(light, 0.12, drawAt(600, 722, 1.22, drawTownGate(random))),
+  applySubjectLight(light, drawAt(600, 722, 1.22, drawTownGate(random))),
   drawStreetPerspective(light, random),
   drawAt(150, 130, 1.2, drawBunting(750, 60)),
   drawPeople(
@@ -115,9 +115,9 @@ export const drawMarketSquare: Scene = (light, random) => [
   applyLight(light, 0.22, drawAt(350, 560, 0.86, drawSteeple(random))),
   applyLight(light, 0.08, drawAt(30, 680, 1.1, drawTerrace(8, random))),
   drawCobbles(678, random),
-  drawAt(600, 770, 1.45, drawMarketCross()),
-  drawAt(210, 810, 1.45, drawStall(COLORS.red, random)),
-  drawAt(1000, 820, 1.5, drawStall(COLORS.teal, random)),
+  drawAt(600, 770, 1.45, applySubjectLight(light, drawMarketCross())),
+  drawAt(210, 810, 1.45, applySubjectLight(light, drawStall(COLORS.red, random))),
+  drawAt(1000, 820, 1.5, applySubjectLight(light, drawStall(COLORS.teal, random))),
   drawPeople(
     [
       [570, 738, 0.95],

@@ -4,6 +4,7 @@ import {
   mdiBaguette,
   mdiBicycle,
   mdiBookOpenPageVariant,
+  mdiBottleTonicPlus,
   mdiCandy,
   mdiCheese,
   mdiClockOutline,
@@ -23,7 +24,7 @@ import {
   mdiKettle,
   mdiLamp,
   mdiMortarPestle,
-  mdiPotMix,
+  mdiPalette,
   mdiSailBoat,
   mdiShoeFormal,
   mdiShoeHeel,
@@ -56,7 +57,7 @@ import {
 export interface Display {
   /** The icon on the hanging sign. */
   emblemPath: string;
-  /** `shelves` has rows of small articles, `showcase` one row of large ones, `tables` seated guests. */
+  /** `shelves` has rows of small articles, `showcase` one row of large ones, `tables` a counter and guests. */
   layout: 'shelves' | 'showcase' | 'tables';
   articles: DrawArticle[];
 }
@@ -97,8 +98,13 @@ export const DISPLAYS = {
     drawBouquet,
   ]),
   ices: defineDisplay(mdiIceCream, 'tables', [drawIceCream]),
-  medicines: defineDisplay(mdiMortarPestle, 'shelves', [drawJar, drawBottles]),
-  pottery: defineDisplay(mdiPotMix, 'shelves', [drawVase, drawVase, drawTeapot]),
+  medicines: defineDisplay(mdiMortarPestle, 'shelves', [
+    drawJar,
+    createIconArticle(mdiMortarPestle),
+    drawJar,
+    createIconArticle(mdiBottleTonicPlus),
+  ]),
+  pottery: defineDisplay(mdiPalette, 'shelves', [drawVase, drawVase, drawTeapot]),
   shoes: defineDisplay(
     mdiShoeFormal,
     'shelves',

@@ -1,4 +1,4 @@
-import { applyLight, fixColor, LIGHTS } from '../../drawing/light';
+import { applyLight, applySubjectLight, fixColor, LIGHTS, type Light } from '../../drawing/light';
 import {
   COLORS,
   HIGHLIGHT,
@@ -10,7 +10,7 @@ import {
 import { drawDog, drawPerson } from '../../drawing/parts/figures';
 import { drawAwning, drawWindow, drawWindowBox } from '../../drawing/parts/houses';
 import { drawWall } from '../../drawing/parts/masonry';
-import { drawBlossoms, drawFoliage, drawPlanter } from '../../drawing/parts/plants';
+import { drawBlossoms, drawIvy, drawPlanter } from '../../drawing/parts/plants';
 import { drawCafeTable, drawLantern } from '../../drawing/parts/street-furniture';
 import {
   drawAt,
@@ -19,12 +19,14 @@ import {
   drawGlow,
   drawGradient,
   drawLine,
+  drawMirrored,
   drawPath,
   drawRect,
+  drawRotated,
   drawScaled,
   drawSeries,
-  drawTranslucent,
   getCirclePath,
+  getRoundArchPath,
   type Markup,
 } from '../../drawing/svg';
 import type { Random } from '../../random';
@@ -64,12 +66,35 @@ const PAVEMENT_Y = 790;
 
 // The functions below draw around the middle of the shop's threshold, with the door on the right.
 
+function drawTimberedWall(): Markup {
+  const beams = drawLine(
+    'M0-320v80M76-320v80M140-320v80M202-320V-3M0-244h202M0-250l76-70M140-250l62-70M150-110h52l-52 100',
+    COLORS.timber,
+    8,
+  );
+  return [drawRect(-206, -320, 412, 320, COLORS.paleStone), beams, drawMirrored(beams)];
+}
+
+function drawGlazingBars(color: string, random: Random): Markup {
+  const arches = [80, 240, 400].map((x) =>
+    getRoundArchPath(x, WINDOW_HEIGHT, 152, WINDOW_HEIGHT - 4),
+  );
+  const transomLights = drawSeries(12, (index) =>
+    drawRect(index * 40 + 2, 0, 36, 34, [COLORS.teal, COLORS.gold, COLORS.red][index % 3]),
+  );
+  return random.pickItem([
+    drawLine(`M160 0v${WINDOW_HEIGHT}M320 0v${WINDOW_HEIGHT}M0 40h${WINDOW_WIDTH}`, color, 6),
+    drawPath(`M0 0h${WINDOW_WIDTH}v${WINDOW_HEIGHT}H0z${arches.join('')}`, color),
+    [drawRect(0, 0, WINDOW_WIDTH, 42, color), transomLights],
+  ]);
+}
+
 function drawBuilding(random: Random): Markup {
   const [wallColor, leftColor, rightColor] = [0, 1, 2].map(() => random.pickItem(WALL_COLORS));
   return drawAt(0, 0, 2.5, [
     drawWall(-240, 50, 320, shadeColor(leftColor), random),
     drawWall(190, 50, 320, shadeColor(rightColor), random),
-    drawWall(-206, 412, 320, wallColor, random),
+    random.getBoolean(0.3) ? drawTimberedWall() : drawWall(-206, 412, 320, wallColor, random),
     [-108, 0, 108].map((x) =>
       drawAt(x, -262, 1.6, [drawWindow(0, 0, random), drawWindowBox(random)]),
     ),
@@ -83,8 +108,8 @@ function drawDoor({ paint }: Shop): Markup {
     applyLight(LIGHTS.day, 0, [
       drawGradient('M196-320h118v180H196zM196-350a59 62 0 0 1 118 0z', INTERIOR_COLORS),
       drawLine('M230-250l25-26 25 26', COLORS.timber, 1.6),
-      drawRect(217, -252, 76, 34, COLORS.white),
-      drawAt(255, -236, 0.36, drawLettering('Open', 170, COLORS.red)),
+      drawRect(207, -252, 96, 32, COLORS.white),
+      drawAt(255, -236, 0.36, drawLettering('Welcome', 230, COLORS.red)),
     ]),
     drawLine('M255-350v-62m0 62l-42-44m42 44l42-44', shadeColor(paint.woodwork), 4),
     drawLine('M198-104h114v72H198z', paint.woodwork, 4),
@@ -136,58 +161,54 @@ function drawPavementDisplay(display: Display, random: Random): Markup {
   }
 }
 
-function drawClimbingPlant(random: Random): Markup {
+function drawWallDecoration(random: Random): Markup {
+  const climbingRose = drawAt(-30, 0, 1.8, [
+    drawIvy(420, random),
+    drawIvy(420, random),
+    drawRotated(6, drawBlossoms(30, 400, random)),
+  ]);
+  const lantern = drawAt(0, -370, 2.2, [drawLine('M0 0v16', COLORS.iron, 4), drawLantern()]);
+  return random.pickItem([climbingRose, lantern]);
+}
+
+function drawDisplayWindow({ paint, display }: Shop, random: Random): Markup {
+  const awning = [
+    drawRect(-240, 50, WINDOW_WIDTH, 40, SOFT_SHADOW),
+    drawAwning(500, 50, 15, paint.woodwork),
+  ];
   return [
-    drawLine('M0 0q-20-150 6-300t-10-300', COLORS.timber, 7),
-    drawSeries(12, (index) =>
-      drawAt(random.getNumber(-26, 26), -700 + index * 46, 1.2, [
-        drawFoliage(0, 0, random.getNumber(30, 50), random),
-        drawAt(0, 16, 1, drawBlossoms(54, 36, random)),
-      ]),
-    ),
+    drawAt(-WINDOW_WIDTH / 2, -430, 1, [
+      drawShopWindow(display, random),
+      drawGlazingBars(paint.woodwork, random),
+      drawRect(-10, WINDOW_HEIGHT, WINDOW_WIDTH + 20, 12, shadeColor(paint.woodwork)),
+    ]),
+    random.getBoolean(0.45) ? drawAt(0, -442, 1, awning) : [],
+    drawAt(0, 50, 1, drawScaled(1, 0.16, drawGlow(0, 0, 480, COLORS.lampHalo))),
+    drawPavementDisplay(display, random),
   ];
 }
 
-export function drawShopfront(shop: Shop, random: Random): Markup {
-  const { name, paint, display } = shop;
+export function drawShopfront(shop: Shop, light: Light, random: Random): Markup {
   const doorSide = random.pickItem([-1, 1]);
-  const windowX = -100 * doorSide;
-  const hasAwning = display.layout === 'tables' || random.getBoolean(0.4);
+  const passerBy = drawAt(-450 * doorSide, 70, 3.2, drawScaled(doorSide, 1, drawPerson(random)));
   return [
     drawCobbles(PAVEMENT_Y, random),
     drawAt(PICTURE_WIDTH / 2, PAVEMENT_Y, 1, [
       drawBuilding(random),
-      drawRect(-600, 0, 1200, 14, SOFT_SHADOW),
-      drawWoodwork(paint),
+      drawRect(-600, 0, PICTURE_WIDTH, 14, SOFT_SHADOW),
+      applySubjectLight(light, [
+        drawWoodwork(shop.paint),
+        drawAt(0, -500, 1, drawLettering(shop.name, 650, fixColor(shop.paint.lettering))),
+        drawAt(255 * (doorSide - 1), 0, 1, drawDoor(shop)),
+        drawAt(-100 * doorSide, 0, 1, drawDisplayWindow(shop, random)),
+        drawAt(-452 * doorSide, -420, 1, drawHangingSign(shop)),
+      ]),
       drawPath('M600-790v420L60-790z', SOFT_SHADOW),
-      drawAt(255 * (doorSide - 1), 0, 1, drawDoor(shop)),
-      drawAt(windowX - WINDOW_WIDTH / 2, -430, 1, [
-        drawShopWindow(display, random),
-        drawLine(
-          `M160 0v${WINDOW_HEIGHT}M320 0v${WINDOW_HEIGHT}M0 40h${WINDOW_WIDTH}`,
-          paint.woodwork,
-          6,
-        ),
-        drawRect(-10, WINDOW_HEIGHT, WINDOW_WIDTH + 20, 12, shadeColor(paint.woodwork)),
+      drawAt(450 * doorSide, 0, 1, [
+        drawWallDecoration(random),
+        drawAt(0, 30, 1.8, drawPlanter(random)),
       ]),
-      hasAwning
-        ? drawAt(windowX, -442, 1, [
-            drawRect(-240, 50, 480, 40, SOFT_SHADOW),
-            drawAwning(500, 50, 15, paint.woodwork),
-          ])
-        : [],
-      drawAt(0, -500, 1, [
-        drawScaled(1, 0.16, drawTranslucent(0.5, drawGlow(0, 0, 460, COLORS.lampHalo))),
-        drawLettering(name, 650, fixColor(paint.lettering)),
-      ]),
-      drawAt(windowX, 50, 1, drawScaled(1, 0.16, drawGlow(0, 0, 480, COLORS.lampHalo))),
-      drawAt(-452 * doorSide, -420, 1, drawHangingSign(shop)),
-      random.getBoolean(0.5)
-        ? drawAt(470 * doorSide, 0, 1, drawClimbingPlant(random))
-        : drawAt(450 * doorSide, -370, 2.2, [drawLine('M0 0v16', COLORS.iron, 4), drawLantern()]),
-      drawAt(450 * doorSide, 30, 1.8, drawPlanter(random)),
-      drawAt(windowX, 0, 1, drawPavementDisplay(display, random)),
-      drawAt(-450 * doorSide, 70, 3.2, drawScaled(doorSide, 1, drawPerson(random))),
+      random.getBoolean(0.6) ? passerBy : drawAt(-450 * doorSide, 30, 1.8, drawPlanter(random)),
     ]),
   ];
 }
