@@ -1,3 +1,4 @@
+import { computeDistanceM, groupBy, normalizeSearchText } from '@lookabout/domain';
 import type { OsmPlace } from '../osm/places/extract-places';
 import { ensureBuiltInCategories } from './category-records';
 import type { ContentChange } from './content-transaction';
@@ -8,6 +9,9 @@ import {
   savePlaceRecords,
   type PlaceRecord,
 } from './place-records';
+
+/** A place moves less than this when mappers replace its node with a building. */
+const MAX_REMAPPING_DISTANCE_M = 50;
 
 export interface OsmPlaceCounts {
   createdCount: number;
@@ -24,20 +28,50 @@ function toPlaceId(osmId: string): string {
   return `osm-${osmId.replace('/', '-')}`;
 }
 
-/** Returns the record of each of `places`: the stored one with its new OSM fields, or a new one. */
-function mergePlaces(places: OsmPlace[], storedRecords: PlaceRecord[]): PlaceRecord[] {
+/** An earlier extract may have represented a place by another of its elements. */
+function matchByOsmId(
+  places: OsmPlace[],
+  storedRecords: PlaceRecord[],
+): (PlaceRecord | undefined)[] {
   const recordsByOsmId = new Map(storedRecords.map((record) => [record.osmId, record]));
   const recordsById = new Map(storedRecords.map((record) => [record.id, record]));
 
-  return places.map(({ osmIds, fields }) => {
-    // An earlier extract may have represented the place by another of its elements.
-    const matches = osmIds.flatMap(
+  return places.map(({ osmIds }) => {
+    const records = osmIds.flatMap(
       (osmId) => recordsByOsmId.get(osmId) ?? recordsById.get(toPlaceId(osmId)) ?? [],
     );
-    const storedRecord = matches.find((record) => !record.deleted) ?? matches.at(0);
+    return records.find((record) => !record.deleted) ?? records.at(0);
+  });
+}
+
+function getRemappingKey({ categoryId, name }: Pick<PlaceRecord, 'categoryId' | 'name'>): string {
+  return `${categoryId} ${normalizeSearchText(name)}`;
+}
+
+/** Returns the record of each of `places`: the stored one with its new OSM fields, or a new one. */
+function mergePlaces(places: OsmPlace[], storedRecords: PlaceRecord[]): PlaceRecord[] {
+  const idMatches = matchByOsmId(places, storedRecords);
+  const matchedRecords = new Set(idMatches);
+  const recordsByKey = groupBy(
+    storedRecords.filter((record) => record.osmId !== null),
+    getRemappingKey,
+  );
+  const findRemappedRecord = ({ fields }: OsmPlace): PlaceRecord | undefined =>
+    recordsByKey
+      .get(getRemappingKey(fields))
+      ?.find(
+        (record) =>
+          !matchedRecords.has(record) &&
+          computeDistanceM(record, fields) <= MAX_REMAPPING_DISTANCE_M,
+      );
+
+  return places.map((place, index) => {
+    const storedRecord = idMatches[index] ?? findRemappedRecord(place);
+    matchedRecords.add(storedRecord);
+    const [osmId] = place.osmIds;
     return storedRecord
-      ? { ...applyOsmFields(storedRecord, fields), isMissingFromExtract: false }
-      : createPlaceRecord({ id: toPlaceId(osmIds[0]), osmId: osmIds[0], ...fields });
+      ? { ...applyOsmFields(storedRecord, place.fields), isMissingFromExtract: false }
+      : createPlaceRecord({ id: toPlaceId(osmId), osmId, ...place.fields });
   });
 }
 

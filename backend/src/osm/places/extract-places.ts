@@ -20,7 +20,7 @@ export interface OsmPlace {
   fields: PlaceDetails & PlaceHours & Pick<Place, 'lat' | 'lon' | 'street' | 'postcode' | 'city'>;
 }
 
-function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
+export function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
   return {
     lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
     lon: Number(lon.toFixed(COORDINATE_DECIMAL_COUNT)),

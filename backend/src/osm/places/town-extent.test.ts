@@ -2,7 +2,7 @@ import { computeBounds, computeDistanceM, getBoundsCenter } from '@lookabout/dom
 import { buildTown } from '@lookabout/domain/test';
 import { describe, expect, it } from 'vitest';
 import { ExtractBuilder, toCoordinate } from '../../../test/extract-builder';
-import { extractPlaces } from './extract-places';
+import { extractPlaces, roundCoordinate } from './extract-places';
 import { computeDefaultBounds, computeTownCenter } from './town-extent';
 
 const BOUNDS = buildTown().bounds!;
@@ -20,7 +20,7 @@ describe('computeDefaultBounds', () => {
     );
 
     expect(computeDefaultBounds(builder.extract)).toEqual(
-      computeBounds([toCoordinate([0, 0]), toCoordinate([20, 10])]),
+      computeBounds([toCoordinate([0, 0]), toCoordinate([20, 10])].map(roundCoordinate)),
     );
   });
 
@@ -28,7 +28,9 @@ describe('computeDefaultBounds', () => {
     const builder = new ExtractBuilder();
     const nodes = [builder.addNode([0, 0]), builder.addNode([50, 80])];
 
-    expect(computeDefaultBounds(builder.extract)).toEqual(computeBounds(nodes));
+    expect(computeDefaultBounds(builder.extract)).toEqual(
+      computeBounds(nodes.map(roundCoordinate)),
+    );
   });
 });
 

@@ -1,7 +1,7 @@
 import { computeBounds, getBoundsCenter, type Bounds, type Coordinate } from '@lookabout/domain';
 import type { OsmExtract } from '../extract';
 import { getWayLines } from '../geometry';
-import type { OsmPlace } from './extract-places';
+import { roundCoordinate, type OsmPlace } from './extract-places';
 import { createSpatialSearch } from './spatial-index';
 
 const CENTER_RADIUS_M = 300;
@@ -15,7 +15,16 @@ export function computeDefaultBounds(extract: OsmExtract): Bounds {
   const buildingNodes = [...extract.ways.values()]
     .filter((way) => way.tags.building)
     .flatMap((way) => getWayLines(extract, way).flat());
-  return computeBounds(buildingNodes.length > 0 ? buildingNodes : extract.nodes.values());
+  const { west, south, east, north } = computeBounds(
+    buildingNodes.length > 0 ? buildingNodes : extract.nodes.values(),
+  );
+  // Rounded as places are, so that a place on the edge stays inside.
+  return computeBounds(
+    [
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ].map(roundCoordinate),
+  );
 }
 
 /** Returns the middle of the densest cluster of sights, restaurants and cafés. */
@@ -30,5 +39,6 @@ export function computeTownCenter(places: OsmPlace[], bounds: Bounds): Coordinat
     const cluster = searchPositions([position], CENTER_RADIUS_M);
     if (cluster.length > densestCluster.length) densestCluster = cluster;
   }
-  return getBoundsCenter(densestCluster.length > 0 ? computeBounds(densestCluster) : bounds);
+  const centerBounds = densestCluster.length > 0 ? computeBounds(densestCluster) : bounds;
+  return roundCoordinate(getBoundsCenter(centerBounds));
 }
