@@ -1,10 +1,16 @@
 import type { ThemeName } from '@lookabout/domain';
+import { TRANSLATIONS, type Language } from '@lookabout/frontend/src/locales';
 import { createInstance, type TFunction } from 'i18next';
 import { DateTime } from 'luxon';
-import type { Browser, BrowserContextOptions, Page, ViewportSize } from 'playwright-core';
+import type {
+  Browser,
+  BrowserContextOptions,
+  FrameLocator,
+  Page,
+  ViewportSize,
+} from 'playwright-core';
 import type { TabParams } from '@/constants/navigation';
 import type { Settings } from '@/features/settings';
-import { TRANSLATIONS, type Language } from '@lookabout/frontend/src/locales';
 import type { PreviewUrls } from '../servers/preview-environment';
 import {
   API_URL_KEY,
@@ -77,6 +83,11 @@ function buildContextOptions(options: PhoneOptions & PreviewUrls): BrowserContex
   };
 }
 
+/** Resolves when the content sync and the downloads have ended, with or without success. */
+export function waitForSync(app: Page | FrameLocator): Promise<void> {
+  return app.locator('body[data-sync-ended="true"]').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+}
+
 /** Creates a phone with empty storage. Closing its `page` deletes it. */
 export async function createPhone(
   browser: Browser,
@@ -109,7 +120,7 @@ export async function createPhone(
     async launchApp(path = '/') {
       await page.goto(path);
       await page.addStyleTag({ content: `:root { --text-scale: ${textScale * 100}%; }` });
-      await page.locator('body[data-sync-ended="true"]').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+      await waitForSync(page);
     },
     openTab: (tab) => page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click(),
     async setOffline(isOffline) {

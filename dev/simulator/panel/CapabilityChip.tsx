@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { ICON_SIZES } from '@/constants/theme';
 import { updateSimulator, useSimulator } from '../store';
 
 interface CapabilityChipProps {
@@ -12,6 +14,13 @@ export function CapabilityChip({ label, field }: CapabilityChipProps): ReactElem
   return (
     <Chip
       label={label}
+      icon={
+        <Icon
+          name={isEnabled ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={ICON_SIZES.small}
+          color={isEnabled ? 'onPrimary' : 'textSecondary'}
+        />
+      }
       isSelected={isEnabled}
       onPress={() => updateSimulator({ [field]: !isEnabled })}
     />

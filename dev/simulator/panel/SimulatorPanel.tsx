@@ -50,7 +50,7 @@ export function SimulatorPanel(): ReactElement {
           <ChoiceControl label="Connection" field="connection" optionLabels={CONNECTION_LABELS} />
           <ClockControl />
           <View style={styles.chips}>
-            <CapabilityChip label="Location services" field="hasLocationServices" />
+            <CapabilityChip label="Location" field="hasLocationServices" />
             <CapabilityChip label="Compass" field="hasCompass" />
             <CapabilityChip label="Camera" field="hasCamera" />
           </View>

@@ -10,9 +10,9 @@ async function runQuery<Result>(query: () => Result) {
   }
 }
 
-/** A real, empty SQLite database in memory. */
-export function createSqlite(): SqlConnection {
-  const database = new Database(':memory:');
+/** A real SQLite database, by default an empty one in memory. */
+export function createSqlite(filePath = ':memory:'): SqlConnection {
+  const database = new Database(filePath);
   // As in expo-sqlite, so that the app has to enable the constraints itself.
   database.pragma('foreign_keys = OFF');
   return {
