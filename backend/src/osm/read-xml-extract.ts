@@ -45,6 +45,7 @@ export async function readXmlExtract(filePath: string): Promise<OsmExtract> {
   const parser = new SaxesParser();
   let element: OsmElement | null = null;
   parser.on('opentag', (tag) => {
+    if (tag.name === 'remark') throw new Error('Overpass aborted the query that wrote it');
     if (isElementType(tag.name)) element = isDeleted(tag) ? null : createElement(tag.name, tag);
     else if (element) addChild(element, tag);
   });
