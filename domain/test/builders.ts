@@ -1,5 +1,6 @@
 import {
   BUILT_IN_CATEGORIES,
+  offsetCoordinate,
   type Category,
   type ContentFeed,
   type OpeningHours,
@@ -46,6 +47,23 @@ export function buildPlace(overrides: Partial<Place> = {}): Place {
     deleted: false,
     ...overrides,
   };
+}
+
+/** Builds a place at a distance and bearing from `TOWN_CENTER`, with `name` as its id. */
+export function buildNearbyPlace(
+  name: string,
+  {
+    distanceM = 100,
+    bearingDeg = 0,
+    ...overrides
+  }: Partial<Place> & { distanceM?: number; bearingDeg?: number } = {},
+): Place {
+  return buildPlace({
+    id: name,
+    name,
+    ...offsetCoordinate(TOWN_CENTER, bearingDeg, distanceM),
+    ...overrides,
+  });
 }
 
 export function buildOpeningHours(overrides: Partial<OpeningHours> = {}): OpeningHours {

@@ -15,16 +15,24 @@ const TONES = {
   unknown: 'textSecondary',
 } as const;
 
+interface OpenBadgeProps {
+  schedule: Schedule;
+  /** Where there is room, "Open" stays beside "Closes soon". */
+  isWide?: boolean;
+}
+
 export const OpenBadge = memo(function OpenBadge({
   schedule,
-}: {
-  schedule: Schedule;
-}): ReactElement {
+  isWide = false,
+}: OpenBadgeProps): ReactElement {
   const { t } = useTranslation();
   const summary = summarizeOpenState(schedule, useTownTime());
   const nextChangeText = describeNextChange(summary, t);
   return (
     <View style={styles.row}>
+      {isWide && summary.status === 'closingSoon' && (
+        <Badge label={t('places.status.open')} tone={TONES.open} />
+      )}
       <Badge label={t(`places.status.${summary.status}`)} tone={TONES[summary.status]} />
       {nextChangeText !== null && (
         <AppText variant="caption" color="textSecondary">

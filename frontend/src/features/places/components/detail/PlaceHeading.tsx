@@ -24,7 +24,7 @@ export function PlaceHeading({ place }: { place: CatalogPlace }): ReactElement {
       >
         {place.title}
       </AppText>
-      <OpenBadge schedule={place} />
+      <OpenBadge schedule={place} isWide />
     </View>
   );
 }

@@ -1,0 +1,37 @@
+import type { Phone } from './phone';
+
+export function pressButton({ page }: Phone, name: string): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
+
+export function pressChip({ page }: Phone, name: string): Promise<void> {
+  return page.getByRole('checkbox', { name, exact: true }).click();
+}
+
+export function enterQuery({ page }: Phone, query: string): Promise<void> {
+  return page.getByRole('searchbox').fill(query);
+}
+
+/** Opens Place detail through the search of List. */
+export async function openPlace(phone: Phone, name: string): Promise<void> {
+  await phone.openTab('List');
+  await enterQuery(phone, name);
+  await phone.page.getByRole('button').getByText(name, { exact: true }).first().click();
+}
+
+export async function openMoreRow(phone: Phone, name: string): Promise<void> {
+  await phone.openTab('More');
+  await pressButton(phone, name);
+}
+
+export async function sendMessage(phone: Phone, text: string): Promise<void> {
+  const { page, t } = phone;
+  await page.getByRole('textbox', { name: t('feedback.message') }).fill(text);
+  await page.getByRole('button', { name: t('feedback.send'), exact: true }).click();
+}
+
+/** Scrolls the view in the middle of the screen. */
+export async function scrollDown({ page }: Phone, distance: number): Promise<void> {
+  await page.locator('body').hover();
+  await page.mouse.wheel(0, distance);
+}

@@ -1,0 +1,51 @@
+import type { Phone } from '../../browser/phone';
+import { openPlace, pressButton } from '../../browser/phone-actions';
+import type { Scenario } from '../scenario';
+
+async function typeNote(phone: Phone): Promise<void> {
+  await openPlace(phone, 'Withenford Castle');
+  await pressButton(phone, phone.t('favourites.note.add'));
+  await phone.page.getByRole('textbox').fill('Steps up, garden path back down.');
+}
+
+async function saveNote(phone: Phone): Promise<void> {
+  await typeNote(phone);
+  await pressButton(phone, phone.t('favourites.note.save'));
+  await phone.page.getByRole('button', { name: phone.t('favourites.note.edit') }).waitFor();
+}
+
+async function swipeRow({ page }: Phone, name: string): Promise<void> {
+  const row = page.getByRole('button', { name });
+  await row.dragTo(row, {
+    sourcePosition: { x: 250, y: 30 },
+    targetPosition: { x: 120, y: 30 },
+    steps: 10,
+  });
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'favourites-empty', tab: 'Favourites' },
+  {
+    name: 'favourites',
+    async prepareScreen(phone) {
+      await saveNote(phone);
+      await pressButton(phone, phone.t('common.back'));
+      for (const name of ['Priory Park', 'Café Amélie', "Abbot's Mill"]) {
+        await openPlace(phone, name);
+        await pressButton(phone, phone.t('favourites.addToFavourites'));
+        await pressButton(phone, phone.t('common.back'));
+      }
+      await phone.openTab('Favourites');
+      await swipeRow(phone, 'Café Amélie');
+    },
+  },
+  { name: 'note-editor', prepareScreen: typeNote },
+  {
+    name: 'note-discard',
+    async prepareScreen(phone) {
+      await typeNote(phone);
+      await pressButton(phone, phone.t('common.back'));
+    },
+  },
+  { name: 'note-saved', prepareScreen: saveNote },
+];

@@ -1,0 +1,140 @@
+import {
+  buildOpeningHours,
+  buildPlace,
+  buildPlaceImage,
+  buildSpecialHours,
+} from '@lookabout/domain/test';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushPendingWork, renderApp } from '../../../test/render-app';
+import { pressControl } from '../../../test/screen-actions';
+
+const SEVEN_HOURS_MS = 7 * 3_600_000;
+const CONTACT_FIELDS = { phone: '+49 6221 123', email: 'info@example.org', website: 'example.org' };
+
+function renderDetail(placeFields = {}, content = {}) {
+  return renderApp({
+    content: { places: [buildPlace(placeFields)], ...content },
+    placeId: 'place-1',
+  });
+}
+
+describe('contact actions', () => {
+  it.each([
+    ['Call', 'tel:+496221123'],
+    ['Mail', 'mailto:info@example.org'],
+    ['Website', 'https://example.org'],
+  ])('%s opens %s', async (label, expectedUrl) => {
+    const app = await renderDetail(CONTACT_FIELDS);
+
+    await pressControl(label);
+
+    expect(app.system.openUrl).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  it('hides the buttons of empty fields', async () => {
+    await renderDetail({ phone: null, email: null, website: null });
+
+    expect(screen.queryByRole('button', { name: /^(Call|Mail|Website)$/ })).toBeNull();
+  });
+
+  it('says when no app can open a link', async () => {
+    const app = await renderDetail(CONTACT_FIELDS);
+    app.system.openUrl.mockRejectedValue(new Error('No handler.'));
+
+    await pressControl('Mail');
+
+    expect(screen.getByText('No app on this phone can open that.')).toBeVisible();
+  });
+
+  it('copies the phone number while offline', async () => {
+    const app = await renderDetail(CONTACT_FIELDS);
+    await app.network.setConnection('offline');
+
+    await pressControl('+49 6221 123');
+
+    expect(app.system.copyText).toHaveBeenCalledWith('+49 6221 123');
+  });
+});
+
+describe('hours', () => {
+  it('marks today in the week', async () => {
+    await renderDetail({}, { openingHours: [buildOpeningHours()] });
+
+    expect(screen.getByText('Monday · today')).toBeVisible();
+  });
+
+  it('lists a coming exception', async () => {
+    const specialHours = [buildSpecialHours({ startDate: '2027-03-26', endDate: '2027-03-29' })];
+    await renderDetail({}, { openingHours: [buildOpeningHours()], specialHours });
+
+    expect(screen.getByText('26 Mar – 29 Mar')).toBeVisible();
+  });
+
+  it('shows unrepresentable hours as written, with the state unknown', async () => {
+    await renderDetail({ hoursText: 'sunrise-sunset' });
+
+    expect(screen.getByText('sunrise-sunset')).toBeVisible();
+    expect(screen.getByText('Hours unknown')).toBeVisible();
+  });
+});
+
+it('shows the caption and credit of the next photo', async () => {
+  const images = [
+    buildPlaceImage({ id: 'front' }),
+    buildPlaceImage({ id: 'hall', caption: 'Great hall', credit: 'Ada, CC BY 4.0' }),
+  ];
+  await renderDetail({ imageIds: ['front', 'hall'] }, { images });
+
+  fireEvent(screen.getByLabelText('Photos'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(await screen.findByText('Great hall')).toBeVisible();
+  expect(screen.getByText('Ada, CC BY 4.0')).toBeVisible();
+});
+
+it('shows wheelchair access', async () => {
+  await renderDetail({ wheelchair: 'limited' });
+
+  expect(screen.getByText('Partly wheelchair accessible')).toBeVisible();
+});
+
+it('shares the web page of the place', async () => {
+  const app = await renderDetail();
+
+  await pressControl('Share');
+
+  expect(app.system.shareText).toHaveBeenCalledWith(
+    'Town Museum\nhttps://guide.example/places/place-1',
+  );
+});
+
+it('fills in Contact for a report', async () => {
+  await renderDetail();
+
+  await pressControl('Report wrong information');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    /Wrong information about: Town Museum/,
+  );
+});
+
+it('leads back from a deep link to the tabs', async () => {
+  await renderDetail();
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+it('says when a sync deletes the open place', async () => {
+  const app = await renderDetail();
+  app.contentApi.deletePlace('place-1');
+
+  await app.lifecycle.setForeground(false);
+  await app.advanceTime(SEVEN_HOURS_MS);
+  await app.lifecycle.setForeground(true);
+  await flushPendingWork();
+
+  expect(screen.getByText('This place is not in the guide any more')).toBeVisible();
+});
