@@ -1,13 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import {
-  BUILT_IN_CATEGORIES,
-  buildCategoryTree,
-  expandCategoryIds,
-  type Category,
-} from '@lookabout/domain';
+import { BUILT_IN_CATEGORIES, buildCategoryTree, type Category } from '@lookabout/domain';
 import type { QueryExecutor } from '../core/database';
 import { InvalidInputError } from '../core/errors';
 import { createHoursConverter } from '../osm/hours/hours-converter';
+import { isBusinessCategory } from '../osm/places/place-details';
 import { createCategoryLookup } from '../spreadsheets/category-lookup';
 import { parseOsmId } from '../spreadsheets/cell-values';
 import { parsePlaceRow, type RowContext } from '../spreadsheets/parse-place-row';
@@ -26,7 +22,6 @@ import {
 import { findTown } from './town-settings';
 
 const DEFAULT_CATEGORY_ID = 'sights';
-const BUSINESS_CATEGORY_IDS = ['food', 'retail', 'trade'];
 /** The server answers other requests between batches. */
 const BATCH_ROW_COUNT = 200;
 
@@ -77,11 +72,14 @@ export async function loadImportContext(
     );
   }
 
+  const businessCategories = [...tree.nodesById.values()].filter(({ id, pathIds }) =>
+    isBusinessCategory(id, pathIds[0]),
+  );
   const town = await findTown(executor);
   return {
     storedRecords: await loadPlaceRecords(executor),
     defaultCategory,
-    businessCategoryIds: expandCategoryIds(tree, BUSINESS_CATEGORY_IDS),
+    businessCategoryIds: new Set(businessCategories.map(({ id }) => id)),
     bounds: town?.bounds ?? null,
     countryCode: town?.countryCode ?? null,
     findCategoryId: createCategoryLookup(categories),

@@ -6,6 +6,7 @@ import { matchHeader, type HeaderMatch } from './header-matching';
 import type { Table } from './table';
 
 const SAMPLE_ROW_COUNT = 200;
+const MAX_SAMPLE_LENGTH = 300;
 const MIN_PROSE_WORD_COUNT = 10;
 const WEB_PAGE_PATTERN = /^(https?:\/\/|www\.)(?!\S*\.(jpe?g|png|gif|webp|svg)\b)\S+$/i;
 const INTERNAL_NOTE_PATTERN = /note|notiz|comment|kommentar|merkung|remar|observa|intern/i;
@@ -13,7 +14,7 @@ const INTERNAL_NOTE_PATTERN = /note|notiz|comment|kommentar|merkung|remar|observ
 export interface Column {
   header: string;
   index: number;
-  /** The non-empty cells of the first rows. */
+  /** The start of each non-empty cell of the first rows. */
   values: string[];
 }
 
@@ -51,7 +52,7 @@ export function listColumns({ headers, rows }: Table): Column[] {
   return headers.map((header, index) => ({
     header,
     index,
-    values: sampleRows.map((row) => row.cells[index]).filter(Boolean),
+    values: sampleRows.map((row) => row.cells[index]?.slice(0, MAX_SAMPLE_LENGTH)).filter(Boolean),
   }));
 }
 

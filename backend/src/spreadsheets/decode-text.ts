@@ -4,7 +4,7 @@ import { chardet } from 'jschardet';
 import { InvalidInputError } from '../core/errors';
 
 /** With a second single-byte encoding, a list with few accents would be detected as the wrong one. */
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'windows-1252'];
 
 export function decodeText(bytes: Buffer): string {
   const { encoding } = chardet.detect(bytes, {

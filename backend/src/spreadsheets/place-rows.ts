@@ -1,6 +1,6 @@
 import {
   IMPORT_FIELDS,
-  splitSearchWords,
+  normalizeSearchText,
   type ColumnMapping,
   type ImportField,
 } from '@lookabout/domain';
@@ -29,15 +29,19 @@ function joinCells(cells: (string | undefined)[], separator: string): string {
   return [...new Set(cells)].filter(Boolean).join(separator);
 }
 
+function startsOrEndsWithWords(text: string, words: string): boolean {
+  const [paddedText, paddedWords] = [text, words].map((part) => ` ${normalizeSearchText(part)} `);
+  return paddedText.startsWith(paddedWords) || paddedText.endsWith(paddedWords);
+}
+
 /** Adds the street type and the house number, unless the street cell already has them. */
 function composeStreet(
   { streetType = '', street, houseNumber = '' }: MappedCells,
   isNumberFirst: boolean,
 ): PlaceCells {
   if (!street) return {};
-  const streetWords = splitSearchWords(street);
   const [type, number] = [streetType, houseNumber.replace(/\.0$/, '')].map((part) =>
-    splitSearchWords(part).every((word) => streetWords.includes(word)) ? '' : part,
+    part && startsOrEndsWithWords(street, part) ? '' : part,
   );
   return {
     street: joinCells(isNumberFirst ? [number, type, street] : [type, street, number], ' '),
@@ -52,6 +56,7 @@ function composeCoordinate(
   return splitCoordinatePair(coordinates, isLonFirst) ?? { lat: coordinates, lon: '' };
 }
 
+/** A credit applies only to the description in the same row. */
 function composeCredit({
   description,
   descriptionCredit,
@@ -59,7 +64,7 @@ function composeCredit({
 }: MappedCells): PlaceCells {
   if (descriptionCredit === undefined && descriptionLicence === undefined) return {};
   const credit = joinCells([descriptionCredit, descriptionLicence], ', ');
-  return { descriptionCredit: description === '' ? '' : credit };
+  return { descriptionCredit: description && credit };
 }
 
 /** Times without days, or with a note that qualifies them, are never read as exact hours. */
@@ -104,7 +109,7 @@ export function readPlaceRows(
     ...composeStreet(cells, isNumberFirst),
     ...composeCredit(cells),
     ...composeHours(cells),
-    keywords: cells.keywords?.split(/\s*[,;|、\n]\s*/).join('; '),
+    keywords: cells.keywords?.replace(/[,|、]/g, ';'),
   });
 
   return rows.map((row) => {

@@ -13,13 +13,14 @@ import {
   type TableRow,
 } from './table';
 
-/** The empty string selects Papa Parse's own guess, which title rows and decimal commas mislead. */
-const DELIMITERS = ['', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 
+/** Title rows and decimal commas mislead Papa Parse's guess, so it only breaks a tie. */
 function detectDelimiter(text: string, isKnownHeader: HeaderPredicate): string {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
-  return findHighestScoring(DELIMITERS, (delimiter) => {
+  const guess = Papa.parse(sample, { skipEmptyLines: 'greedy' }).meta.delimiter;
+  return findHighestScoring([guess, ...DELIMITERS], (delimiter) => {
     const { data } = Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy' });
     const rows = data.map((cells, index) => ({ rowNumber: index + 1, cells }));
     return countKnownHeaders(rows, isKnownHeader);
