@@ -40,3 +40,17 @@ it('takes from OSM only the fields that the operator has not edited', () => {
     city: 'Testford',
   });
 });
+
+it.each([
+  ['clears the expression of edited hours', buildSchedule({ weekday: 2 }), null],
+  ['keeps the expression when other fields change', { name: 'Town Museum' }, '24/7'],
+  [
+    'takes the expression that comes with new hours',
+    { ...buildSchedule({}), hoursExpression: 'Mo 09:00-18:00' },
+    'Mo 09:00-18:00',
+  ],
+])('%s', (_case, edit, expectedExpression) => {
+  const record = applyOperatorEdit({ ...MUSEUM, hoursExpression: '24/7' }, edit);
+
+  expect(record.hoursExpression).toBe(expectedExpression);
+});

@@ -1,5 +1,7 @@
 import { listChangedFields, type PlaceRecord } from './place-records';
 
+const HOURS_FIELDS = ['openingHours', 'specialHours', 'hoursText'] as const;
+
 /** The fields that an operator can edit. Those of one group are protected together. */
 const EDITABLE_FIELD_GROUPS = [
   ['categoryId'],
@@ -15,7 +17,7 @@ const EDITABLE_FIELD_GROUPS = [
   ['isBusiness'],
   ['wheelchair'],
   ['keywords'],
-  ['openingHours', 'specialHours', 'hoursText', 'hoursExpression'],
+  [...HOURS_FIELDS, 'hoursExpression'],
 ] as const satisfies (keyof PlaceRecord)[][];
 
 export type EditableField = (typeof EDITABLE_FIELD_GROUPS)[number][number];
@@ -28,8 +30,11 @@ export function applyOperatorEdit(storedRecord: PlaceRecord, edit: PlaceEdit): P
   const protectedFields = EDITABLE_FIELD_GROUPS.filter((group) =>
     group.some((field) => changedFields.includes(field)),
   ).flat();
+  // With the stored expression, the daily renewal would overwrite the edited hours.
+  const hasEditedHours = HOURS_FIELDS.some((field) => changedFields.includes(field));
   return {
     ...record,
+    hoursExpression: hasEditedHours ? (edit.hoursExpression ?? null) : record.hoursExpression,
     editedFields: [...new Set([...storedRecord.editedFields, ...protectedFields])],
   };
 }
