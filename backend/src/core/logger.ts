@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { DatabaseError } from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
@@ -17,7 +18,8 @@ function serializeError(error: unknown): object {
   if (cause instanceof DatabaseError) {
     // PostgreSQL quotes the rejected values in `message` and `detail`.
     const { code, table, column, constraint, routine } = cause;
-    return { type: 'DatabaseError', code, table, column, constraint, routine };
+    const query = error instanceof DrizzleQueryError ? error.query : undefined;
+    return { type: 'DatabaseError', code, table, column, constraint, routine, query };
   }
   return { type: cause.name, code: cause.code, message: cause.message, stack: cause.stack };
 }

@@ -5,6 +5,7 @@ import {
   Logger as QueueLogger,
   parseCronItems,
   run,
+  type Job,
   type RunnerOptions,
   type Task,
   type WorkerEvents,
@@ -17,13 +18,17 @@ import { CRON_ITEMS, JOB_HANDLERS } from './registry';
 /** More than one, so that a long import does not delay mail. */
 const CONCURRENT_JOB_COUNT = 3;
 const RESTART_DELAY_MS = 2000;
+const LOG_LEVELS = { debug: 'debug', info: 'info', warning: 'warn', error: 'error' } as const;
 
 function createQueueLogger(logger: Logger): QueueLogger {
   return new QueueLogger(() => (level, message, details) => {
-    // `message` then quotes the error unfiltered, and that can contain personal data.
     const error = details?.error ?? details?.fatalError;
-    if (error) logger.error({ err: error }, details?.failure ? 'Job failed' : 'Job queue error');
-    else logger[level === 'warning' ? 'warn' : level](message);
+    if (!error) return logger[LOG_LEVELS[level]](message);
+
+    // `message` quotes the error unfiltered, which can contain personal data.
+    const job = details?.job as Job | undefined;
+    const fields = { err: error, jobName: job?.task_identifier, attemptCount: job?.attempts };
+    logger.error(fields, job ? 'Job failed' : 'Job queue error');
   });
 }
 
