@@ -1,14 +1,26 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { Agent, get, type IncomingMessage } from 'node:http';
-import { expect, it } from 'vitest';
+import { fileURLToPath } from 'node:url';
+import { expect, it, onTestFinished } from 'vitest';
 import { setUpDatabase } from '../test/scoped-fixtures';
-import { spawnEntryPoint } from '../test/spawn-entry-point';
 import { lockTable } from '../test/table-lock';
 import { startTcpProxy } from '../test/tcp-proxy';
 import { TEST_ENVIRONMENT } from '../test/test-app';
 import { waitUntil } from '../test/wait-until';
 
+const SERVER_PATH = fileURLToPath(new URL('server.ts', import.meta.url));
+
 function spawnServer(overrides: Record<string, string>) {
-  return spawnEntryPoint(['server.ts'], { ...TEST_ENVIRONMENT, LOG_LEVEL: 'info', ...overrides });
+  const env = { ...TEST_ENVIRONMENT, LOG_LEVEL: 'info', ...overrides };
+  const child = spawn(process.execPath, ['--import', 'tsx', SERVER_PATH], { env });
+  onTestFinished(() => void child.kill('SIGKILL'));
+
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (chunk) => (output.stdout += chunk));
+  child.stderr.on('data', (chunk) => (output.stderr += chunk));
+  const completion = once(child, 'close').then(([exitCode]) => ({ exitCode, ...output }));
+  return { child, output, completion };
 }
 
 function getWithKeepAlive(url: string) {
