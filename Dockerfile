@@ -4,6 +4,8 @@ COPY package.json package-lock.json ./
 COPY domain/package.json domain/
 COPY backend/package.json backend/
 COPY admin/package.json admin/
+COPY frontend/package.json frontend/
+COPY dev/package.json dev/
 
 FROM manifests AS console
 RUN npm ci --workspace admin --workspace domain --ignore-scripts
