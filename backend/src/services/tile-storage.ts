@@ -9,6 +9,7 @@ import { partitionTiles } from '../tiles/partition-tiles';
 import type { BaseMap } from '../tiles/render-base-map';
 import type { TileAddress } from '../tiles/tile-grid';
 import type { Tile } from '../tiles/tile-renderer';
+import { forEachInTimeSlices } from '../tiles/time-slices';
 import type { ContentChange } from './content-transaction';
 import { replaceArchives, type ArchiveContent } from './package-archives';
 
@@ -34,9 +35,9 @@ async function buildArchives(baseMap: BaseMap): Promise<ArchiveContent[]> {
   return archives;
 }
 
-function computeTileSetHash(theme: ThemeName, themeTiles: Tile[]): string {
+async function computeTileSetHash(theme: ThemeName, themeTiles: Tile[]): Promise<string> {
   const hash = createHash('sha256').update(theme);
-  for (const tile of themeTiles) hash.update(getTilePath(tile)).update(tile.png);
+  await forEachInTimeSlices(themeTiles, (tile) => hash.update(getTilePath(tile)).update(tile.png));
   return hash.digest('hex').slice(0, TILE_SET_HASH_LENGTH);
 }
 
@@ -45,7 +46,7 @@ async function insertTileSet(
   theme: ThemeName,
   themeTiles: Tile[],
 ): Promise<void> {
-  const tileSetHash = computeTileSetHash(theme, themeTiles);
+  const tileSetHash = await computeTileSetHash(theme, themeTiles);
   await transaction.insert(tileSets).values({ hash: tileSetHash, theme });
 
   const rows = themeTiles.map(({ zoom, x, y, png }) => ({ tileSetHash, zoom, x, y, png }));

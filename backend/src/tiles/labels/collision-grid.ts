@@ -4,7 +4,7 @@ const CELL_SIZE_PX = 64;
 /** Exceeds the number of cell rows at the highest zoom. */
 const CELL_KEY_STRIDE = 2 ** 24;
 
-export interface Circle extends MercatorPoint {
+interface Circle extends MercatorPoint {
   radiusPx: number;
 }
 
