@@ -2,7 +2,7 @@
 export type Point = [eastM: number, northM: number];
 
 /** A position on a line, with the unit vector of the line's direction there. */
-export interface Frame {
+interface Frame {
   origin: Point;
   direction: Point;
 }

@@ -5,7 +5,7 @@ const MAX_ELEVATION_DEG = 75;
 /** x is 0 at north and grows clockwise. */
 export const PANORAMA_WIDTH = 360 * PANORAMA_UNITS_PER_DEGREE;
 export const PANORAMA_HEIGHT = 2 * MAX_ELEVATION_DEG * PANORAMA_UNITS_PER_DEGREE;
-export const HORIZON_Y = PANORAMA_HEIGHT / 2;
+const HORIZON_Y = PANORAMA_HEIGHT / 2;
 /** The house fronts meet the paving at this angle below the horizon. */
 export const FRONTAGE_DEPRESSION_DEG = 6;
 

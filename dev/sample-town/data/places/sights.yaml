@@ -188,8 +188,8 @@
     One wall of the priory church outlived the Dissolution because a farmer found it useful for
     growing pears against. Plays are staged on the lawn in July.
   pictures:
-    - { scene: priory-ruins, light: sunset, caption: The sun sets through the great window }
     - { scene: priory-ruins, light: day, caption: The ruins from the lawn }
+    - { scene: priory-ruins, light: sunset, caption: The sun sets through the great window }
 
 - name: Beacon Hill Viewpoint
   tourism: viewpoint

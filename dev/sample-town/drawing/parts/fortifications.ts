@@ -53,6 +53,7 @@ export function drawCastle(random: Random): Markup {
     drawRect(-210, -150, 110, 60, shadeColor(COLORS.stone)),
     drawPath('M-216-146l20-44h96v44z', COLORS.slate),
     drawKeep(random),
+    drawGradient('M-117-210h223v110h-223zM133-190h54v90h-54z', ['#2a287000', SHADOW]),
     drawCurtainWall(-240, 480, 104, random),
     [-204, 78].map((x) => drawPath(`M${x} -104h14l40 104h-54z`, SHADOW)),
     drawCurtainWall(-40, 80, 136, random),

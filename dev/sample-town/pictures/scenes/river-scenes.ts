@@ -50,7 +50,7 @@ function drawSkyline(light: Light, random: Random): Markup {
       drawAt(330, -130, 0.66, drawChurch(random)),
       drawAt(0, -150, 0.7, drawRooftops(1800, random)),
       drawAt(20, -80, 0.8, drawRooftops(1600, random)),
-      drawPath(getBandPath(-60, 0), COLORS.green),
+      drawPath(getBandPath(-74, 0), COLORS.green),
       drawAt(0, -10, 0.9, drawThicket(1400, random)),
     ]),
   ];
