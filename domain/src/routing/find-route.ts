@@ -6,7 +6,7 @@ import type { RouteRequest, RouteResult } from './route';
 import { findShortestPath } from './shortest-path';
 import { type Snap, snapToNetwork } from './snap';
 import { applySquareShortcuts } from './square-shortcuts';
-import { EDGE_FLAGS, GRAPH_MARGIN_M, type WalkingGraph } from './walking-graph';
+import { EDGE_FLAGS, GRAPH_MARGIN_M, hasEdgeFlag, type WalkingGraph } from './walking-graph';
 
 /** If the step-free network is farther than the nearest way by more, steps lie in between. */
 const MAX_STEP_FREE_EXTRA_DISTANCE_M = 20;
@@ -14,6 +14,7 @@ const MAX_STEP_FREE_EXTRA_DISTANCE_M = 20;
 function snapPosition(graph: WalkingGraph, position: PlanePoint, isStepFree: boolean): Snap | null {
   const nearestSnap = snapToNetwork(graph, position);
   if (!nearestSnap || !isStepFree) return nearestSnap;
+  if (!hasEdgeFlag(graph, nearestSnap.edge, EDGE_FLAGS.stepFreeIsolated)) return nearestSnap;
 
   const snap = snapToNetwork(graph, position, EDGE_FLAGS.stepFreeIsolated);
   const maxDistanceM = nearestSnap.distanceM + MAX_STEP_FREE_EXTRA_DISTANCE_M;

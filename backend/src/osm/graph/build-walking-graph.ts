@@ -2,7 +2,6 @@ import {
   type Bounds,
   computeBounds,
   createPlane,
-  crossesAnyPolyline,
   expandBounds,
   GRAPH_MARGIN_M,
   type PolylineSet,
