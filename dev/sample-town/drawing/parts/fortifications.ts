@@ -2,6 +2,7 @@ import type { Random } from '../../random';
 import { COLORS, shadeColor, SHADOW, SOFT_SHADOW } from '../palette';
 import {
   drawAt,
+  drawGradient,
   drawLine,
   drawPath,
   drawRect,
