@@ -26,6 +26,14 @@ describe('listWeekHours', () => {
       note: 'Stocktaking',
     });
   });
+
+  it('marks no exception during a season that spans the week', () => {
+    const specialHours = [buildSpecialHours({ startDate: '2026-11-01', endDate: '2027-03-31' })];
+
+    const days = listWeekHours({ ...buildSchedule({ weekday: 1 }), specialHours }, SUNDAY);
+
+    expect(days.filter((day) => day.isException)).toEqual([]);
+  });
 });
 
 describe('listComingExceptions', () => {

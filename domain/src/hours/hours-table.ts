@@ -13,6 +13,7 @@ export interface DayHours {
   date: string;
   /** Empty when closed, null when unknown. */
   intervals: TimeInterval[] | null;
+  /** Whether special hours set this day apart from the others of the week. */
   isException: boolean;
   note: string;
 }
@@ -30,17 +31,17 @@ function joinNotes(rows: { note: string | null }[]): string {
 
 /** Returns the hours in force on `today` and the six days after it. */
 export function listWeekHours(schedule: Schedule, today: string): DayHours[] {
+  const lastDate = addDays(today, DAYS_PER_WEEK - 1);
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayOffset) => {
     const date = addDays(today, dayOffset);
     const intervals = getDayIntervals(schedule, date);
     const specialRows = findSpecialHours(schedule, date);
     const weeklyRows = schedule.openingHours.filter((row) => row.weekday === getWeekday(date));
-    const isException = specialRows.length > 0;
     return {
       date,
       intervals: intervals && sortIntervals(intervals),
-      isException,
-      note: joinNotes(isException ? specialRows : weeklyRows),
+      isException: specialRows.some((row) => row.startDate > today || row.endDate < lastDate),
+      note: joinNotes(specialRows.length > 0 ? specialRows : weeklyRows),
     };
   });
 }

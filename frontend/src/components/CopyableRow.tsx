@@ -6,6 +6,8 @@ import { showToast } from '@/services/toast';
 import type { IconName } from './Icon';
 import { Row } from './Row';
 
+const WEB_SCHEME = /^https?:\/\//;
+
 /** A row that copies `text` to the clipboard when pressed. */
 export function CopyableRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
   const { system } = useAdapters();
@@ -17,7 +19,7 @@ export function CopyableRow({ icon, text }: { icon: IconName; text: string }): R
   return (
     <Row
       icon={icon}
-      label={text}
+      label={text.replace(WEB_SCHEME, '')}
       actionIcon="content-copy"
       accessibilityHint={t('common.copy')}
       onPress={() => logRejection('copyText', copyText())}

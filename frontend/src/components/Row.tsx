@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/constants/theme';
+import { CONTROL_HEIGHT, SPACING } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-
-const ROW_HEIGHT = 52;
 
 interface RowProps extends Pick<
   TouchableProps,
@@ -64,7 +62,7 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: ROW_HEIGHT,
+    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

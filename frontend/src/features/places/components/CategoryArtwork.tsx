@@ -1,6 +1,6 @@
 import { CATEGORY_ICON_COLOR, type CategoryNode } from '@lookabout/domain';
 import { memo, useId, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 import { applyOpacity, createTextShadow, OVERLAY_COLORS } from '@/constants/theme';
 import { CategoryGlyph } from './CategoryIcon';
@@ -31,17 +31,19 @@ const DotPattern = memo(function DotPattern(): ReactElement {
 interface CategoryArtworkProps extends PropsWithChildren {
   category: CategoryNode;
   glyphSize: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Fills its parent where a place has no photo. `children` are drawn behind the glyph. */
 export function CategoryArtwork({
   category,
   glyphSize,
+  style,
   children,
 }: CategoryArtworkProps): ReactElement {
   const shadowOffset = Math.round(glyphSize * GLYPH_SHADOW_SCALE);
   return (
-    <View style={[styles.artwork, { backgroundColor: category.color }]} aria-hidden>
+    <View style={[styles.artwork, { backgroundColor: category.color }, style]} aria-hidden>
       <DotPattern />
       {children}
       <CategoryGlyph

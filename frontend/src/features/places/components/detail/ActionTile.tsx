@@ -5,7 +5,8 @@ import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { createCardStyle, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 
-const MIN_TILE_WIDTH = 64;
+/** Four tiles share a line; a tile whose label needs more width wraps the line. */
+const MIN_TILE_WIDTH = '22%';
 
 export function ActionTile({
   icon,

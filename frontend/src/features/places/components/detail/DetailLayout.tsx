@@ -3,8 +3,8 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { BackButton } from '@/components/BackButton';
-import { LightStatusBar } from '@/components/LightStatusBar';
 import { OfflinePill } from '@/components/OfflinePill';
+import { ScreenStatusBar } from '@/components/ScreenStatusBar';
 import { Scrim } from '@/components/Scrim';
 import {
   CONTROL_HEIGHT,
@@ -72,7 +72,7 @@ export function DetailLayout({
         </View>
         {topActions}
       </View>
-      {!isBarSolid && <LightStatusBar />}
+      {!isBarSolid && <ScreenStatusBar style={hasImages ? 'light' : 'dark'} />}
       <ScrollView
         scrollEventThrottle={SCROLL_THROTTLE_MS}
         onScroll={({ nativeEvent }) =>
@@ -85,7 +85,7 @@ export function DetailLayout({
           ) : (
             <SkylineArtwork category={place.category} />
           )}
-          <Scrim edge="top" height={barHeight} />
+          {hasImages && <Scrim edge="top" height={barHeight} />}
         </View>
         <View style={styles.body}>{children}</View>
       </ScrollView>

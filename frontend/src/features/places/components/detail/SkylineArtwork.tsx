@@ -2,6 +2,7 @@ import { CATEGORY_ICON_COLOR, type CategoryNode } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { CONTROL_HEIGHT } from '@/constants/theme';
 import { CategoryArtwork } from '../CategoryArtwork';
 
 const GLYPH_SIZE = 84;
@@ -14,7 +15,7 @@ const NEAR_ROOFS_PATH =
 /** The header picture of a place without a photo. */
 export function SkylineArtwork({ category }: { category: CategoryNode }): ReactElement {
   return (
-    <CategoryArtwork category={category} glyphSize={GLYPH_SIZE}>
+    <CategoryArtwork category={category} glyphSize={GLYPH_SIZE} style={styles.artwork}>
       <Svg
         width="100%"
         height={SKYLINE_HEIGHT}
@@ -29,4 +30,7 @@ export function SkylineArtwork({ category }: { category: CategoryNode }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ skyline: { position: 'absolute', left: 0, bottom: 0 } });
+const styles = StyleSheet.create({
+  artwork: { paddingTop: CONTROL_HEIGHT },
+  skyline: { position: 'absolute', left: 0, bottom: 0 },
+});
