@@ -39,6 +39,12 @@ it('joins credit and licence', async () => {
   expect(await listPlaceImages(database, 'mill')).toMatchObject([{ credit: 'Ada, CC BY 4.0' }]);
 });
 
+it('stores a caption as one line without control characters', async () => {
+  await importCsv('file,osm_id,caption', 'red.png,way/7,"Mill\nwheel\0"');
+
+  expect(await listPlaceImages(database, 'mill')).toMatchObject([{ caption: 'Mill wheel' }]);
+});
+
 it('accepts typed headers and Windows paths', async () => {
   expect(await importCsv('Place ID;File', 'mill;.\\red.png')).toMatchObject({ addedCount: 1 });
 });

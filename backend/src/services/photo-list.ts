@@ -7,6 +7,7 @@ import { readCsv } from '../spreadsheets/read-csv';
 import type { ImageTexts } from './place-images';
 
 const COLUMN_KEYS = ['file', 'osmid', 'placeid', 'caption', 'credit', 'licence', 'license'];
+const CONTROL_CHARACTERS = /\p{Cc}+/gu;
 
 export interface PhotoListRow {
   rowNumber: number;
@@ -35,7 +36,8 @@ export async function readPhotoList(csvPath: string): Promise<PhotoListRow[]> {
   }
 
   return rows.map(({ rowNumber, cells }) => {
-    const getCell = (key: string): string => cells[keys.indexOf(key)] ?? '';
+    const getCell = (key: string): string =>
+      (cells[keys.indexOf(key)] ?? '').replace(CONTROL_CHARACTERS, ' ').trim();
     const creditParts = ['credit', 'licence', 'license'].map(getCell).filter(Boolean);
     return {
       rowNumber,

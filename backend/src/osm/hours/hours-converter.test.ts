@@ -155,6 +155,13 @@ describe('getHolidayWarning', () => {
     expect(getHolidayWarning(HOLIDAY_REGION)).toBeNull();
   });
 
+  it('logs no error for a British region', () => {
+    const logError = vi.spyOn(console, 'error');
+
+    expect(getHolidayWarning({ countryCode: 'GB', region: 'England' })).toBeNull();
+    expect(logError).not.toHaveBeenCalled();
+  });
+
   it('names a misspelled region', () => {
     expect(getHolidayWarning({ countryCode: 'DE', region: 'Bavaria' })).toContain('"Bavaria"');
   });
