@@ -28,6 +28,9 @@ export async function runExpo(command: ExpoCommand): Promise<string> {
   const { stdout } = await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...command.args], {
     ...getProcessOptions(command),
     maxBuffer: MAX_OUTPUT_BYTES,
+  }).catch(({ message }: Error) => {
+    // The original error would print the output again in its `stdout` and `stderr` properties.
+    throw new Error(message);
   });
   return stdout;
 }
