@@ -12,7 +12,7 @@ import { FirstSyncStatus } from '@/features/sync';
 
 const LOGO_SIZE = 108;
 const WORDMARK_FONT_SIZE = 58;
-const MAX_TAGLINE_WIDTH = 280;
+const MAX_TAGLINE_WIDTH = 256;
 
 export function FirstLaunchScreen(): ReactElement {
   const { t } = useTranslation();

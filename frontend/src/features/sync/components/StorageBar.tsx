@@ -43,12 +43,7 @@ const useStyles = createStylesHook((colors) => ({
   container: { gap: SPACING.sm },
   bar: { height: BAR_HEIGHT, flexDirection: 'row', gap: SEGMENT_GAP },
   segment: { width: SWATCH_SIZE, borderRadius: SEGMENT_RADIUS },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: SEGMENT_RADIUS },
   places: { backgroundColor: colors.primary },
