@@ -1,6 +1,6 @@
 import type { Database } from '../core/database';
 import { createHoursConverter } from '../osm/hours/hours-converter';
-import { forEachInTimeSlices } from '../tiles/time-slices';
+import { forEachInTimeSlices } from '../core/time-slices';
 import { writeContent } from './content-transaction';
 import { loadPlaceRecords, savePlaceRecords, type PlaceRecord } from './place-records';
 import { findTown } from './town-settings';

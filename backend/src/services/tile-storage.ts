@@ -9,7 +9,7 @@ import { partitionTiles } from '../tiles/partition-tiles';
 import type { BaseMap } from '../tiles/render-base-map';
 import type { TileAddress } from '../tiles/tile-grid';
 import type { Tile } from '../tiles/tile-renderer';
-import { forEachInTimeSlices } from '../tiles/time-slices';
+import { forEachInTimeSlices } from '../core/time-slices';
 import type { ContentChange } from './content-transaction';
 import { replaceArchives, type ArchiveContent } from './package-archives';
 

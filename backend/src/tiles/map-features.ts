@@ -13,7 +13,7 @@ import {
   type Level,
 } from './feature-kinds';
 import { computeStreetCoverage, type StreetCoverage } from './street-coverage';
-import { forEachInTimeSlices } from './time-slices';
+import { forEachInTimeSlices } from '../core/time-slices';
 
 /** Kinds that lie apart from the streets, which `closeClippedOutline` relies on. */
 const CLOSABLE_KINDS: AreaKind[] = ['water', 'wood', 'park', 'meadow', 'sand'];

@@ -3,7 +3,7 @@ import type { OsmExtract } from '../osm/extract';
 import { getWayLines } from '../osm/geometry';
 import { computeBox, mergeBoxes, type Box } from './boxes';
 import { getLineKind } from './feature-kinds';
-import { forEachInTimeSlices } from './time-slices';
+import { forEachInTimeSlices } from '../core/time-slices';
 
 const MAX_SAMPLE_COUNT = 100;
 

@@ -1,5 +1,5 @@
 import { containsCoordinate, type Bounds, type Coordinate, type Place } from '@lookabout/domain';
-import { forEachInTimeSlices } from '../../tiles/time-slices';
+import { forEachInTimeSlices } from '../../core/time-slices';
 import type { OsmExtract, OsmTags } from '../extract';
 import type { HolidayRegion } from '../hours/evaluate-expression';
 import { createHoursConverter, type PlaceHours } from '../hours/hours-converter';
@@ -62,7 +62,7 @@ export async function extractPlaces(
   };
 
   const candidates = listPlaceCandidates(extract).filter(({ lines }) =>
-    lines.flat().some((node) => containsCoordinate(bounds, node)),
+    lines.flat().some((node) => containsCoordinate(bounds, roundCoordinate(node))),
   );
   const groups = groupDuplicates(dropNestedParts(candidates));
   const places: OsmPlace[] = [];

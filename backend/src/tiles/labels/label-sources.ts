@@ -6,7 +6,7 @@ import { computeBox } from '../boxes';
 import { createKindMatcher, getLevel, getLineKind, type FeatureKind } from '../feature-kinds';
 import { projectChain, type MapFeature } from '../map-features';
 import { getWorldSizePx } from '../tile-grid';
-import { forEachInTimeSlices } from '../time-slices';
+import { forEachInTimeSlices } from '../../core/time-slices';
 import { selectLabelName, type LabelName } from './label-font';
 import { compareLabelKinds, type LabelKind } from './label-styles';
 import { Polyline } from '../polyline';

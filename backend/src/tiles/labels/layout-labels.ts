@@ -2,7 +2,7 @@ import { MAX_TILE_ZOOM, TILE_SIZE_PX, type MercatorPoint } from '@lookabout/doma
 import { computeBox, containsBox, expandBox, scaleBox, type Box } from '../boxes';
 import type { MapFeature } from '../map-features';
 import { getWorldSizePx, type TileRange } from '../tile-grid';
-import { forEachInTimeSlices } from '../time-slices';
+import { forEachInTimeSlices } from '../../core/time-slices';
 import { CollisionGrid } from './collision-grid';
 import type { Glyph } from './glyph';
 import { measureText, type LabelName } from './label-font';
