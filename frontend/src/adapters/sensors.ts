@@ -14,7 +14,10 @@ export interface Vector3 {
   z: number;
 }
 
-/** An Android phone without a gyroscope delivers raw vectors instead of a rotation. */
+/**
+ * An Android phone without a gyroscope delivers raw vectors instead of a rotation. At rest,
+ * `acceleration` points away from the ground.
+ */
 export type OrientationSample =
   | { kind: 'rotation'; rotation: DeviceRotation; platform: 'ios' | 'android' }
   | { kind: 'vectors'; acceleration: Vector3; magneticField: Vector3 };
@@ -22,5 +25,6 @@ export type OrientationSample =
 export interface SensorsAdapter {
   /** False without a compass or a motion sensor. */
   isAvailable: () => Promise<boolean>;
+  /** Delivers no sample unless `isAvailable` resolves to true. */
   watchOrientation: (onSample: (sample: OrientationSample) => void) => Unsubscribe;
 }
