@@ -1,0 +1,38 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import type { GoogleMapProps, MapComponent } from '@/adapters/map';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsScreenActive } from '@/hooks/use-is-screen-active';
+import { useGoogleMapState } from '../store';
+
+const READINESS_TIMEOUT_MS = 8000;
+
+/** Mounts `GoogleMap`, and records what `useMapProvider` needs to know about its start. */
+export function GoogleMapHost({
+  GoogleMap,
+  ...mapProps
+}: Omit<GoogleMapProps, 'onReady' | 'onLoad'> & { GoogleMap: MapComponent }): ReactElement | null {
+  const isOnline = useIsOnline();
+  const isScreenActive = useIsScreenActive();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady || !isScreenActive) return;
+    const timer = setTimeout(
+      () => useGoogleMapState.setState({ hasTimedOut: true }),
+      READINESS_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isReady, isScreenActive]);
+
+  // An Android map that is detached before it is ready never adds its children, so it starts anew.
+  if (!isReady && !isScreenActive) return null;
+  return (
+    <GoogleMap
+      {...mapProps}
+      onReady={() => setIsReady(true)}
+      onLoad={() => {
+        if (isOnline) useGoogleMapState.setState({ hasLoadedOnline: true });
+      }}
+    />
+  );
+}

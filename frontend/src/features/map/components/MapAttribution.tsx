@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { applyOpacity, SHAPE, SPACING } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/create-styles-hook';
+
+const GOOGLE_LOGO_HEIGHT = 36;
+const BACKGROUND_OPACITY = 0.9;
+
+export function MapAttribution({ hasGoogleLogo }: { hasGoogleLogo: boolean }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.label, { bottom: hasGoogleLogo ? GOOGLE_LOGO_HEIGHT : SPACING.sm }]}>
+      <AppText variant="micro" color="textSecondary" allowFontScaling={false} style={styles.text}>
+        {t('settings.about.osmCredit')}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  label: {
+    position: 'absolute',
+    left: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: SHAPE.smallRadius,
+    backgroundColor: applyOpacity(colors.background, BACKGROUND_OPACITY),
+    pointerEvents: 'none',
+  },
+  text: { fontSize: 11 },
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { applyOpacity, OPACITY, OVERLAY_COLORS } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/create-styles-hook';
+
+export const USER_DOT_SIZE = 22;
+export const USER_HALO_SIZE = 96;
+
+export function UserDot(): ReactElement {
+  return <View style={useStyles().dot} />;
+}
+
+/** Surrounds the dot while the position is approximate. */
+export function UserHalo(): ReactElement {
+  return <View style={useStyles().halo} />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  dot: {
+    width: USER_DOT_SIZE,
+    height: USER_DOT_SIZE,
+    borderRadius: USER_DOT_SIZE / 2,
+    borderWidth: 3,
+    borderColor: OVERLAY_COLORS.text,
+    backgroundColor: colors.primary,
+  },
+  halo: {
+    width: USER_HALO_SIZE,
+    height: USER_HALO_SIZE,
+    borderRadius: USER_HALO_SIZE / 2,
+    borderWidth: 1,
+    borderColor: applyOpacity(colors.primary, OPACITY.disabled),
+    backgroundColor: applyOpacity(colors.primary, OPACITY.tint),
+  },
+}));
