@@ -1,4 +1,5 @@
 export { CatalogProvider, useCatalog, usePlace } from './catalog-context';
+export { CategoryChip } from './components/CategoryChip';
 export { CategoryIcon } from './components/CategoryIcon';
 export { FilterChips } from './components/FilterChips';
 export { OpenBadge } from './components/OpenBadge';
