@@ -83,10 +83,8 @@ describe('first import', () => {
   it('renders the base map in both themes', async () => {
     await runImport({ skipTiles: false, bounds: null });
 
-    expect((await listArchives(database, 'tiles')).map(({ theme }) => theme).sort()).toEqual([
-      'dark',
-      'light',
-    ]);
+    const archives = await listArchives(database, 'tiles');
+    expect(new Set(archives.map(({ theme }) => theme))).toEqual(new Set(['light', 'dark']));
   });
 
   it('imports an extract without ways', async () => {

@@ -8,6 +8,7 @@ import {
 } from '@lookabout/domain';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
 import { compressDays, type DayHours } from './compress-days';
+import { runIsolated } from './run-isolated';
 
 /** Selects the public and school holidays. */
 export interface HolidayRegion {
@@ -39,21 +40,6 @@ const AMBIGUITY_WARNINGS = new Set([
   // "Mo-Fr" would be open for 24 hours a day.
   'vague',
 ]);
-
-/**
- * The library computes with local `Date`s, so a daylight-saving change of the process's time zone
- * would shift its results. `compute` must be synchronous.
- */
-function runInUtc<Result>(compute: () => Result): Result {
-  const processTimeZone = process.env.TZ;
-  process.env.TZ = 'UTC';
-  try {
-    return compute();
-  } finally {
-    if (processTimeZone === undefined) delete process.env.TZ;
-    else process.env.TZ = processTimeZone;
-  }
-}
 
 function toLibraryLocation(holidayRegion: HolidayRegion | null): nominatim_object {
   // Given null, the library would apply the holidays of a German state.
@@ -134,7 +120,7 @@ export function evaluateExpression(
 ): Schedule | null {
   if (expression.length > MAX_EXPRESSION_LENGTH) return null;
   try {
-    return runInUtc(() => {
+    return runIsolated(() => {
       const hours = new OpeningHours(expression, toLibraryLocation(holidayRegion));
       if (!isExact(hours, expression)) return null;
       return buildSchedule(hours, hours.isWeekStable() ? dates.slice(0, DAYS_PER_WEEK) : dates);

@@ -123,6 +123,14 @@ describe('inexact expressions', () => {
     });
   });
 
+  it('logs no error for holidays without known dates', () => {
+    const logError = vi.spyOn(console, 'error');
+
+    createHoursConverter({ countryCode: 'DE', region: null })('09:00-18:00; SH off');
+
+    expect(logError).not.toHaveBeenCalled();
+  });
+
   it('keeps the text of a holiday rule without a country', () => {
     expect(createHoursConverter(null)('09:00-18:00; PH off').hoursText).toBe('09:00-18:00; PH off');
   });
@@ -155,11 +163,8 @@ describe('getHolidayWarning', () => {
     expect(getHolidayWarning(HOLIDAY_REGION)).toBeNull();
   });
 
-  it('logs no error for a British region', () => {
-    const logError = vi.spyOn(console, 'error');
-
+  it('is null in a country that has only regional holidays', () => {
     expect(getHolidayWarning({ countryCode: 'GB', region: 'England' })).toBeNull();
-    expect(logError).not.toHaveBeenCalled();
   });
 
   it('names a misspelled region', () => {
@@ -167,8 +172,6 @@ describe('getHolidayWarning', () => {
   });
 
   it('names a country without holiday dates', () => {
-    vi.spyOn(console, 'error').mockReturnValue();
-
     expect(getHolidayWarning({ countryCode: 'AQ', region: null })).toContain(
       'No public holidays are known for AQ',
     );

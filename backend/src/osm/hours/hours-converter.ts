@@ -15,9 +15,6 @@ const LEAD_DAY_COUNT = 2;
 /** Reaches one year beyond the last day of the month. */
 const WINDOW_DAY_COUNT = LEAD_DAY_COUNT + 31 + 366;
 
-/** The library has only regional holidays for this country, and logs an error without a region. */
-const COUNTRY_WITHOUT_NATIONAL_HOLIDAYS = 'GB';
-
 /** The dates depend only on the month of `now`, so generated hours change at most once a month. */
 function listWindowDates(now: Date): string[] {
   const monthStartDate = `${now.toISOString().slice(0, 'YYYY-MM'.length)}-01`;
@@ -61,8 +58,7 @@ export function getHolidayWarning({ countryCode, region }: HolidayRegion): strin
   if (!holidays) {
     return `No public holidays are known for ${region ?? countryCode}, so hours that mention them are shown as written. Check the country and the region.`;
   }
-  if (!region || countryCode === COUNTRY_WITHOUT_NATIONAL_HOLIDAYS) return null;
-  if (isDeepStrictEqual(holidays, getPublicHolidays({ countryCode, region: null }))) {
+  if (region && isDeepStrictEqual(holidays, getPublicHolidays({ countryCode, region: null }))) {
     return `No regional holidays are known for "${region}", so only the national ones apply. If it has any, give its ISO 3166-2 code.`;
   }
   return null;
