@@ -11,6 +11,7 @@ FROM manifests AS console
 RUN npm ci --workspace admin --workspace domain --ignore-scripts
 COPY tsconfig.base.json ./
 COPY domain domain
+COPY design design
 COPY admin admin
 RUN npm run build
 
@@ -19,6 +20,7 @@ ENV NODE_ENV=production HOST=0.0.0.0 PORT=4000
 RUN npm ci --workspace backend --workspace domain --omit=dev --ignore-scripts && npm cache clean --force
 COPY tsconfig.base.json ./
 COPY domain domain
+COPY design design
 COPY backend backend
 COPY --from=console /app/admin/dist admin/dist
 USER node

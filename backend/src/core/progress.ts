@@ -1,8 +1,3 @@
-export interface Progress {
-  /** What is being done, in the operator's words: "Drawing the map". */
-  stage: string;
-  completedCount: number;
-  totalCount: number;
-}
+import type { Progress } from '@lookabout/domain';
 
 export type ProgressListener = (progress: Progress) => void;

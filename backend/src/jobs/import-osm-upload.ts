@@ -1,3 +1,8 @@
+import { z } from 'zod';
+import { runMapImport } from '../services/map-import-runner';
 import type { JobHandler } from './job-handler';
 
-export const importOsmUploadJob: JobHandler = () => Promise.resolve();
+const payloadSchema = z.object({ importId: z.uuid() });
+
+export const importOsmUploadJob: JobHandler = ({ database }, job) =>
+  runMapImport(database, payloadSchema.parse(job.payload).importId);

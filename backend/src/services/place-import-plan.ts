@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { BUILT_IN_CATEGORIES, buildCategoryTree, type Category } from '@lookabout/domain';
+import { buildCategoryTree, type Category } from '@lookabout/domain';
 import type { QueryExecutor } from '../core/database';
 import { InvalidInputError } from '../core/errors';
 import { createHoursConverter } from '../osm/hours/hours-converter';
@@ -9,7 +9,7 @@ import { parseOsmId } from '../spreadsheets/cell-values';
 import { parsePlaceRow, type RowContext } from '../spreadsheets/parse-place-row';
 import type { CellIssue } from '../spreadsheets/parsed-cells';
 import type { PlaceRow } from '../spreadsheets/place-rows';
-import { listCategories } from './category-records';
+import { listAvailableCategories } from './category-records';
 import { applyOperatorEdit, type PlaceEdit } from './operator-edits';
 import { createPlaceId, createPlaceMatcher } from './place-import-matcher';
 import {
@@ -43,18 +43,6 @@ export interface PlannedRow extends PlaceRow {
   record: PlaceRecord | null;
   errors: CellIssue[];
   warnings: CellIssue[];
-}
-
-/** Includes the built-in categories that no place has used yet. */
-async function listAvailableCategories(executor: QueryExecutor): Promise<Category[]> {
-  const storedCategories = await listCategories(executor);
-  const storedIds = new Set(storedCategories.map(({ id }) => id));
-  const getRank = ({ id }: Category): number =>
-    BUILT_IN_CATEGORIES.findIndex((category) => category.id === id);
-  // A fixed order gives an ambiguous name the same category before and after an import.
-  return [...storedCategories, ...BUILT_IN_CATEGORIES.filter(({ id }) => !storedIds.has(id))].sort(
-    (a, b) => getRank(a) - getRank(b),
-  );
 }
 
 export async function loadImportContext(

@@ -27,7 +27,7 @@ const LATITUDE_MESSAGE = 'Enter a latitude from -90 to 90, such as 49.4106';
 const LONGITUDE_MESSAGE = 'Enter a longitude from -180 to 180, such as 8.7153';
 const DIALLABLE_URL_PATTERN = /^tel:\+?\d{3}/;
 
-function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string('Enter a text')
     .trim()
@@ -44,7 +44,7 @@ function isStorableText(text: string): boolean {
 }
 
 /** Parses null and blank text to null, and any other text with `schema`. */
-function allowBlank(schema: z.ZodString): z.ZodType<string | null, string | null> {
+export function allowBlank(schema: z.ZodString): z.ZodType<string | null, string | null> {
   return z
     .string()
     .nullable()
