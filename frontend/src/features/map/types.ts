@@ -1,5 +1,6 @@
 import type { Coordinate, MercatorPoint } from '@lookabout/domain';
 import type { MapCamera, MapSize } from '@/adapters/map';
+import type { CatalogPlace } from '@/features/places';
 
 /** Heights in points of the controls that cover the map's upper and lower edge. */
 export interface MapPadding {
@@ -19,6 +20,8 @@ export interface MapFocus {
 
 /** Both requests hold, also through a change of padding, until the user moves the map. */
 export interface TownMapHandle {
+  /** Whether a request or the user has replaced the initial camera. */
+  hasMoved: boolean;
   /** Keeps the current zoom unless `zoom` is given. */
   moveTo: (coordinate: Coordinate, zoom?: number) => void;
   /** `coordinates` must not be empty. */
@@ -27,3 +30,11 @@ export interface TownMapHandle {
 
 /** The fallback map's camera, in the form that the UI thread interpolates. */
 export type MercatorCamera = Record<keyof MercatorPoint | 'zoom', number>;
+
+/** What the card shows: a place, or the coordinate of a long press. */
+export interface MapSelection {
+  coordinate: Coordinate;
+  place?: CatalogPlace;
+  /** The zoom at which to show it, if not the current one. */
+  zoom?: number;
+}

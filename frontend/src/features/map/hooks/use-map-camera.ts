@@ -1,6 +1,6 @@
 import { useCallback, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import type { MapCamera, MapProps, MapSize } from '@/adapters/map';
-import { computeFocusCamera, computePaddedCenter } from '../services/viewport';
+import { computeFocusCamera, computePaddedViewport } from '../services/viewport';
 import type { MapFocus, MapPadding, TownMapHandle } from '../types';
 
 interface MapCameraOptions {
@@ -19,23 +19,26 @@ interface MapCameraControl extends Pick<MapProps, 'camera' | 'targetCamera' | 'o
 
 /** Turns the requests of `handleRef` and of the zoom buttons into the camera props of a map. */
 export function useMapCamera(
-  handleRef: Ref<TownMapHandle> | undefined,
+  handleRef: Ref<TownMapHandle>,
   { initialCamera, size, padding, maxZoom }: MapCameraOptions,
 ): MapCameraControl {
-  const [focus, setFocus] = useState<MapFocus | null>({
+  const [initialFocus] = useState({
     coordinates: [initialCamera.center],
     zoom: initialCamera.zoom,
   });
+  const [focus, setFocus] = useState<MapFocus | null>(initialFocus);
   const { top, bottom } = padding;
   const targetCamera = useMemo(
     () => focus && computeFocusCamera(focus, { size, padding: { top, bottom }, maxZoom }),
     [focus, size, top, bottom, maxZoom],
   );
   const [camera, setCamera] = useState(targetCamera ?? initialCamera);
-  const finalCamera = targetCamera ?? camera;
+  const finalViewport = computePaddedViewport({ ...(targetCamera ?? camera), ...size }, padding);
 
   useImperativeHandle(handleRef, () => ({
-    moveTo: (coordinate, zoom = finalCamera.zoom) => setFocus({ coordinates: [coordinate], zoom }),
+    hasMoved: focus !== initialFocus,
+    moveTo: (coordinate, zoom = finalViewport.zoom) =>
+      setFocus({ coordinates: [coordinate], zoom }),
     fitCoordinates: (coordinates) => setFocus({ coordinates }),
   }));
 
@@ -43,8 +46,8 @@ export function useMapCamera(
     camera,
     targetCamera,
     onCameraChange: setCamera,
-    zoom: finalCamera.zoom,
-    setZoom: (zoom) => setFocus({ coordinates: [computePaddedCenter(finalCamera, padding)], zoom }),
+    zoom: finalViewport.zoom,
+    setZoom: (zoom) => setFocus({ coordinates: [finalViewport.center], zoom }),
     clearFocus: useCallback(() => setFocus(null), []),
   };
 }

@@ -66,7 +66,11 @@ export function computeFocusCamera(
   return { center: applyScreenOffset(center, offset, zoom), zoom };
 }
 
-/** The coordinate midway between the paddings. */
-export function computePaddedCenter({ center, zoom }: MapCamera, padding: MapPadding): Coordinate {
-  return applyScreenOffset(center, { x: 0, y: (padding.top - padding.bottom) / 2 }, zoom);
+/** The part of `viewport` between the paddings. */
+export function computePaddedViewport(
+  viewport: MapViewport,
+  { top, bottom }: MapPadding,
+): MapViewport {
+  const center = applyScreenOffset(viewport.center, { x: 0, y: (top - bottom) / 2 }, viewport.zoom);
+  return { ...viewport, center, height: viewport.height - top - bottom };
 }

@@ -10,19 +10,19 @@ const ICON_SIZES = { idle: 30, selected: 44 };
 const MAX_BADGE_COUNT = 99;
 
 interface PlacePinProps {
-  category: CategoryNode;
+  look: Pick<CategoryNode, 'icon' | 'color'>;
   isSelected: boolean;
   /** Number of further places that this pin stands for. */
   otherPlaceCount: number;
 }
 
 /** The badge takes the upper right corner of the marker's square. */
-export function PlacePin({ category, isSelected, otherPlaceCount }: PlacePinProps): ReactElement {
+export function PlacePin({ look, isSelected, otherPlaceCount }: PlacePinProps): ReactElement {
   const styles = useStyles();
   return (
     <>
       <CategoryIcon
-        category={category}
+        category={look}
         size={isSelected ? ICON_SIZES.selected : ICON_SIZES.idle}
         style={isSelected ? styles.selectedPin : styles.pin}
       />

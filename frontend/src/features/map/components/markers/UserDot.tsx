@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { applyOpacity, OPACITY, OVERLAY_COLORS } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 
-export const USER_DOT_SIZE = 22;
+const DOT_DIAMETER = 22;
+/** The dot with its outline. */
+export const USER_DOT_SIZE = DOT_DIAMETER + 2;
 export const USER_HALO_SIZE = 96;
 
 export function UserDot(): ReactElement {
@@ -17,9 +19,10 @@ export function UserHalo(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   dot: {
-    width: USER_DOT_SIZE,
-    height: USER_DOT_SIZE,
-    borderRadius: USER_DOT_SIZE / 2,
+    width: DOT_DIAMETER,
+    height: DOT_DIAMETER,
+    borderRadius: DOT_DIAMETER / 2,
+    boxShadow: `0 0 0 1px ${applyOpacity(OVERLAY_COLORS.scrim, OPACITY.disabled)}`,
     borderWidth: 3,
     borderColor: OVERLAY_COLORS.text,
     backgroundColor: colors.primary,

@@ -1,0 +1,82 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeOutDown } from 'react-native-reanimated';
+import { Touchable } from '@/components/Touchable';
+import { MOTION_DURATION_MS, SCREEN_MARGIN, SHAPE, SPACING } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/create-styles-hook';
+import type { MapSelection } from '../../types';
+import { DroppedPinCard } from './DroppedPinCard';
+import { PlaceCard } from './PlaceCard';
+
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+const EXIT_ANIMATION = FadeOutDown.duration(MOTION_DURATION_MS);
+/** A press that slips by less than this still reaches its button. */
+const DRAG_THRESHOLDS: [number, number] = [-SPACING.sm, SPACING.sm];
+
+interface SelectionSheetProps {
+  selection: MapSelection;
+  onChangeHeight: (height: number) => void;
+  onClose: () => void;
+}
+
+export function SelectionSheet({
+  selection: { place, coordinate },
+  onChangeHeight,
+  onClose,
+}: SelectionSheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  // The library's own parts have English labels, and hide the buttons from VoiceOver.
+  return (
+    <Animated.View exiting={EXIT_ANIMATION} style={[StyleSheet.absoluteFill, styles.layer]}>
+      <BottomSheet
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        backgroundComponent={null}
+        handleComponent={null}
+        animationConfigs={ANIMATION_CONFIG}
+        activeOffsetY={DRAG_THRESHOLDS}
+        enableOverDrag={false}
+        enablePanDownToClose
+        onClose={onClose}
+      >
+        <BottomSheetView>
+          <View
+            onLayout={({ nativeEvent }) => onChangeHeight(nativeEvent.layout.height)}
+            onAccessibilityEscape={onClose}
+            style={styles.sheet}
+          >
+            <Touchable
+              aria-label={t('map.closeCard')}
+              hitSlop={SPACING.md}
+              onPress={onClose}
+              style={styles.handle}
+            >
+              <View style={styles.handleBar} />
+            </Touchable>
+            <View aria-live="polite" style={styles.content}>
+              {place ? <PlaceCard place={place} /> : <DroppedPinCard coordinate={coordinate} />}
+            </View>
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  layer: { pointerEvents: 'box-none' },
+  sheet: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderTopWidth: SHAPE.borderWidth,
+    borderTopLeftRadius: SPACING.lg,
+    borderTopRightRadius: SPACING.lg,
+  },
+  handle: { alignItems: 'center', paddingVertical: SPACING.sm },
+  handleBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.border },
+  content: { gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: SPACING.xs / 2 },
+}));
