@@ -1,3 +1,7 @@
+export * from './catalog/build-catalog';
+export * from './catalog/business-categories';
+export * from './catalog/filter-catalog';
+export * from './catalog/search-catalog';
 export * from './categories/built-in-categories';
 export * from './categories/category-tree';
 export * from './design/tokens';

@@ -1,3 +1,4 @@
+export type { StoredPlace } from '@lookabout/domain';
 export { IMAGE_DIRECTORY, OFFLINE_DIRECTORY } from './constants';
 export { useImageUri } from './hooks/use-image-uri';
 export { useTownTime } from './hooks/use-town-time';
@@ -5,4 +6,4 @@ export { getImageFile } from './services/image-file';
 export { loadContent } from './services/load-content';
 export { getPhoneOffset } from './services/phone-offset';
 export { useContent, useImageCache } from './store';
-export type { Content, ImageFile, ImageVariant, StoredPlace } from './types';
+export type { Content, ImageFile, ImageVariant } from './types';

@@ -1,10 +1,5 @@
-import type { Category, Place, PlaceImage, Schedule, Town } from '@lookabout/domain';
+import type { Category, StoredPlace, Town } from '@lookabout/domain';
 import type { RemoteFile } from '@/adapters/file-store';
-
-/** A place with its hours, and its images in gallery order. */
-export interface StoredPlace extends Omit<Place, 'imageIds' | 'updatedAt' | 'deleted'>, Schedule {
-  images: PlaceImage[];
-}
 
 export interface Content {
   town: Town | null;

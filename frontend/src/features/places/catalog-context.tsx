@@ -1,8 +1,7 @@
+import { buildCatalog, type Catalog, type CatalogPlace } from '@lookabout/domain';
 import { createContext, use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContent } from '@/features/content';
-import { buildCatalog } from './services/build-catalog';
-import type { Catalog, CatalogPlace } from './types';
 
 const CatalogContext = createContext<Catalog | null>(null);
 

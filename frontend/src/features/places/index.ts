@@ -1,3 +1,4 @@
+export type { CatalogPlace, PlaceSearchResult } from '@lookabout/domain';
 export { CatalogProvider, useCatalog, usePlace } from './catalog-context';
 export { CategoryChip } from './components/CategoryChip';
 export { CategoryIcon } from './components/CategoryIcon';
@@ -21,10 +22,9 @@ export { NoMatchState } from './components/list/NoMatchState';
 export { PlaceList } from './components/list/PlaceList';
 export { ShoppingGuide } from './components/list/ShoppingGuide';
 export { useDistanceLabel } from './hooks/use-distance-label';
-export { useFilteredPlaces, type PlaceSearchResult } from './hooks/use-place-search';
+export { useFilteredPlaces } from './hooks/use-place-search';
 export { useSearchPlaceholder } from './hooks/use-search-placeholder';
 export { useHasActiveFilter, useSharedFilter } from './hooks/use-shared-filter';
 export { formatDayAndMonth } from './services/format-local-date';
 export { formatShareText } from './services/format-share-text';
 export { clearFilters } from './store';
-export type { CatalogPlace } from './types';

@@ -1,8 +1,8 @@
+import type { CatalogPlace } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useDistanceLabel } from '../hooks/use-distance-label';
-import type { CatalogPlace } from '../types';
 
 /** "Category · distance", or the category alone without a position. */
 export function PlaceCaption({ place }: { place: CatalogPlace }): ReactElement {

@@ -1,11 +1,15 @@
-import { computeDistanceM, formatDistance, type Coordinate } from '@lookabout/domain';
+import {
+  computeDistanceM,
+  formatDistance,
+  type CatalogPlace,
+  type Coordinate,
+} from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { DottedRule } from '@/components/DottedRule';
 import { ModalSheet } from '@/components/ModalSheet';
 import { SPACING } from '@/constants/theme';
-import type { CatalogPlace } from '../types';
 import { PlaceRow } from './PlaceRow';
 
 interface PlaceListSheetProps {

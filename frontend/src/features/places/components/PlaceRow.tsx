@@ -1,9 +1,9 @@
+import type { CatalogPlace } from '@lookabout/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
-import type { CatalogPlace } from '../types';
 import { OpenBadge } from './OpenBadge';
 import { PlaceThumbnail } from './PlaceThumbnail';
 

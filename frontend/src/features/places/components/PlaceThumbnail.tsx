@@ -1,9 +1,9 @@
+import type { CatalogPlace } from '@lookabout/domain';
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SHAPE } from '@/constants/theme';
 import { useImageUri } from '@/features/content';
-import type { CatalogPlace } from '../types';
 import { CategoryArtwork } from './CategoryArtwork';
 
 export const PlaceThumbnail = memo(function PlaceThumbnail({

@@ -1,20 +1,11 @@
-import { searchPlaces, suggestQueries } from '@lookabout/domain';
+import { filterCatalog, searchCatalog, type PlaceSearchResult } from '@lookabout/domain';
 import { useMemo } from 'react';
 import { useTownTime } from '@/features/content';
 import { useCatalog } from '../catalog-context';
-import { filterCatalog } from '../services/filter-catalog';
-import type { CatalogPlace, FilterSelection } from '../types';
+import type { FilterSelection } from '../types';
 import { useSharedFilter } from './use-shared-filter';
 
-export interface PlaceSearchResult {
-  /** Sorted by title. The array keeps its identity until the query, filter or content changes. */
-  places: CatalogPlace[];
-  /** Matches that the "Open now" filter hides because their hours are unknown. */
-  unknownHoursCount: number;
-  /** Close spellings of a query that has no match. */
-  suggestions: string[];
-}
-
+/** The result keeps its identity until the query, filter or content changes. */
 export function usePlaceSearch(
   query: string,
   { categoryIds, isOpenNowOnly, isBusinessOnly }: FilterSelection,
@@ -27,18 +18,10 @@ export function usePlaceSearch(
     [catalog, categoryIds, openAt, isBusinessOnly],
   );
 
-  return useMemo(() => {
-    const { entries, unknownHoursEntries, searchScope } = filteredIndex;
-    const places = searchPlaces(entries, query, searchScope);
-    return {
-      places,
-      unknownHoursCount: searchPlaces(unknownHoursEntries, query, searchScope).length,
-      suggestions:
-        places.length > 0
-          ? []
-          : suggestQueries(entries, catalog.getVocabulary(), query, searchScope),
-    };
-  }, [catalog, filteredIndex, query]);
+  return useMemo(
+    () => searchCatalog(catalog, filteredIndex, query),
+    [catalog, filteredIndex, query],
+  );
 }
 
 /** Searches within the filter that Camera, Map and List share. */

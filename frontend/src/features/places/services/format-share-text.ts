@@ -1,5 +1,4 @@
-import { createPlacePageUrl, formatAddress, type Town } from '@lookabout/domain';
-import type { CatalogPlace } from '../types';
+import { createPlacePageUrl, formatAddress, type CatalogPlace, type Town } from '@lookabout/domain';
 
 /** Returns the title, address and web page of `place`, one a line. */
 export function formatShareText(place: CatalogPlace, town: Town | null): string {

@@ -1,6 +1,5 @@
-import { BUILT_IN_CATEGORIES } from '@lookabout/domain';
+import { buildCatalog, BUILT_IN_CATEGORIES } from '@lookabout/domain';
 import { buildNearbyPlace, TOWN_CENTER } from '@lookabout/domain/test';
-import { buildCatalog } from './build-catalog';
 import { buildListItems } from './list-items';
 
 const CATALOG = buildCatalog(

@@ -1,6 +1,11 @@
-import { computeDistanceM, groupBy, type CategoryNode, type Coordinate } from '@lookabout/domain';
+import {
+  computeDistanceM,
+  groupBy,
+  type CatalogPlace,
+  type CategoryNode,
+  type Coordinate,
+} from '@lookabout/domain';
 import type { Settings } from '@/features/settings';
-import type { CatalogPlace } from '../types';
 
 const PREVIEW_ROW_COUNT = 5;
 

@@ -1,4 +1,9 @@
-import { createMailUrl, createPhoneUrl, createWebsiteUrl } from '@lookabout/domain';
+import {
+  createMailUrl,
+  createPhoneUrl,
+  createWebsiteUrl,
+  type CatalogPlace,
+} from '@lookabout/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +11,6 @@ import { AppText } from '@/components/AppText';
 import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSystemActions } from '@/hooks/use-system-actions';
-import type { CatalogPlace } from '../../types';
 import { ActionTile } from './ActionTile';
 
 /** Call, Mail and Website, for the fields that are filled. `children` are further tiles. */

@@ -1,3 +1,4 @@
+import type { CatalogPlace } from '@lookabout/domain';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +15,6 @@ import {
   SPACING,
 } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/create-styles-hook';
-import type { CatalogPlace } from '../../types';
 import { PlaceGallery } from './PlaceGallery';
 import { SkylineArtwork } from './SkylineArtwork';
 

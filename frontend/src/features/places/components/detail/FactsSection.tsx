@@ -1,11 +1,10 @@
-import { formatAddress } from '@lookabout/domain';
+import { formatAddress, type CatalogPlace } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { renderContactRows } from '@/components/contact-rows';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
-import type { CatalogPlace } from '../../types';
 
 export function FactsSection({ place }: { place: CatalogPlace }): ReactElement | null {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import {
   getWeekday,
   listComingExceptions,
   listWeekHours,
+  type CatalogPlace,
   type DayHours,
   type HoursException,
 } from '@lookabout/domain';
@@ -16,7 +17,6 @@ import { TextButton } from '@/components/TextButton';
 import { SPACING } from '@/constants/theme';
 import { useTownTime } from '@/features/content';
 import { formatDayAndMonth, formatWeekday } from '../../services/format-local-date';
-import type { CatalogPlace } from '../../types';
 import { HoursRow } from './HoursRow';
 
 const PREVIEW_EXCEPTION_COUNT = 3;

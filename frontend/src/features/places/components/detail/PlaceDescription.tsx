@@ -1,10 +1,10 @@
+import type { CatalogPlace } from '@lookabout/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
-import type { CatalogPlace } from '../../types';
 
 const COLLAPSED_LINE_COUNT = 4;
 /** More than `COLLAPSED_LINE_COUNT` lines hold on the widest phone, so "More" always reveals text. */

@@ -1,4 +1,4 @@
-import type { PlaceImage } from '@lookabout/domain';
+import type { CatalogPlace, PlaceImage } from '@lookabout/domain';
 import { Image } from 'expo-image';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,6 @@ import {
   SPACING,
 } from '@/constants/theme';
 import { useImageUri } from '@/features/content';
-import type { CatalogPlace } from '../../types';
 import { SkylineArtwork } from './SkylineArtwork';
 
 const CAPTION_SCRIM_HEIGHT = 110;

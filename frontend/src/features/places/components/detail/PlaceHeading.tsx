@@ -1,9 +1,9 @@
+import type { CatalogPlace } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ICON_SIZES, MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import { ApproximatePositionPill } from '@/features/location';
-import type { CatalogPlace } from '../../types';
 import { CategoryIcon } from '../CategoryIcon';
 import { OpenBadge } from '../OpenBadge';
 import { PlaceCaption } from '../PlaceCaption';

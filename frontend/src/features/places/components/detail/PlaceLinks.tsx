@@ -1,9 +1,9 @@
+import type { CatalogPlace } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import type { CatalogPlace } from '../../types';
 
 export function PlaceLinks({ place }: { place: CatalogPlace }): ReactElement {
   const navigation = useAppNavigation();

@@ -1,4 +1,4 @@
-import { formatDistance } from '@lookabout/domain';
+import { formatDistance, type CatalogPlace } from '@lookabout/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,6 @@ import { TextButton } from '@/components/TextButton';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { ListItem } from '../../services/list-items';
-import type { CatalogPlace } from '../../types';
 import { PlaceRow } from '../PlaceRow';
 
 interface PlaceSegmentProps {

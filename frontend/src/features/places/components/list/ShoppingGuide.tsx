@@ -1,11 +1,11 @@
-import { groupBy } from '@lookabout/domain';
+import { listBusinessCategories, type CatalogPlace } from '@lookabout/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { useCatalog } from '../../catalog-context';
-import type { CatalogPlace, FilterSelection } from '../../types';
+import type { FilterSelection } from '../../types';
 import { CategoryChip } from '../CategoryChip';
 import { OpenNowChip } from '../OpenNowChip';
 import { PlaceList } from './PlaceList';
@@ -15,19 +15,6 @@ const ALL_BUSINESSES: FilterSelection = {
   isOpenNowOnly: false,
   isBusinessOnly: true,
 };
-
-/** Shops come before other businesses, and larger categories before smaller ones. */
-function listBusinessCategories(places: CatalogPlace[]): CatalogPlace['category'][] {
-  const businesses = places.filter((place) => place.isBusiness);
-  return [...groupBy(businesses, (place) => place.category)]
-    .map(([category, { length }]) => ({
-      category,
-      placeCount: length,
-      rank: category.pathIds[0] === 'retail' ? 0 : 1,
-    }))
-    .sort((a, b) => a.rank - b.rank || b.placeCount - a.placeCount)
-    .map(({ category }) => category);
-}
 
 /** The list of businesses, with a filter that is independent of the tabs'. */
 export function ShoppingGuide(): ReactElement {

@@ -1,16 +1,40 @@
+import { getCategoryName } from '../categories/built-in-categories';
 import {
   buildCategoryTree,
-  buildSearchIndex,
-  buildVocabulary,
-  getCategoryName,
   getCategoryPath,
-  type Vocabulary,
-} from '@lookabout/domain';
-import type { Content } from '@/features/content';
-import type { Catalog, CatalogPlace } from '../types';
+  type CategoryNode,
+  type CategoryTree,
+} from '../categories/category-tree';
+import type { Schedule } from '../hours/schedule';
+import type { Category, Place, PlaceImage } from '../schemas/content';
+import { buildSearchIndex, type SearchEntry } from '../search/place-search';
+import { buildVocabulary, type Vocabulary } from '../search/spelling-suggestions';
+
+/** A place with its hours, and its images in gallery order. */
+export interface StoredPlace extends Omit<Place, 'imageIds' | 'updatedAt' | 'deleted'>, Schedule {
+  images: PlaceImage[];
+}
+
+export interface CatalogPlace extends StoredPlace {
+  /** The name, or the category's name for an unnamed place. */
+  title: string;
+  category: CategoryNode;
+}
+
+/** The content in one language. */
+export interface Catalog {
+  categoryTree: CategoryTree;
+  /** Sorted by title. */
+  places: CatalogPlace[];
+  placesById: Map<string, CatalogPlace>;
+  /** In the order of `places`. */
+  searchIndex: SearchEntry<CatalogPlace>[];
+  /** Builds the vocabulary on first use; only a search without a match needs it. */
+  getVocabulary: () => Vocabulary;
+}
 
 export function buildCatalog(
-  content: Pick<Content, 'categories' | 'places'>,
+  content: { categories: Category[]; places: StoredPlace[] },
   language: string,
 ): Catalog {
   const categoryTree = buildCategoryTree(

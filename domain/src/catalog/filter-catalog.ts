@@ -1,13 +1,13 @@
-import {
-  createOpenStatusResolver,
-  expandCategoryIds,
-  groupBy,
-  type SearchEntry,
-  type SearchScope,
-} from '@lookabout/domain';
-import type { Catalog, CatalogPlace, FilterSelection } from '../types';
+import { expandCategoryIds } from '../categories/category-tree';
+import { groupBy } from '../group-by';
+import { createOpenStatusResolver } from '../hours/open-state';
+import type { SearchEntry, SearchScope } from '../search/place-search';
+import type { Catalog, CatalogPlace } from './build-catalog';
 
-export interface PlaceFilter extends Omit<FilterSelection, 'isOpenNowOnly'> {
+interface PlaceFilter {
+  /** Empty for all categories. */
+  categoryIds: string[];
+  isBusinessOnly: boolean;
   /** A local date-time at which a place must be open, or null. */
   openAt: string | null;
 }
