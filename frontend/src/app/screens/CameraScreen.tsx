@@ -1,6 +1,17 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/Screen';
+import { StyleSheet } from 'react-native';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { CameraGate, LiveOverlay } from '@/features/camera';
+import { LocationBanner } from '@/features/location';
 
 export function CameraScreen(): ReactElement {
-  return <Screen />;
+  return (
+    <CameraGate fallbackHeader={<LocationBanner style={styles.banner} />}>
+      <LiveOverlay />
+    </CameraGate>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: SPACING.sm },
+});

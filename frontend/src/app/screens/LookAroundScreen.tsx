@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/Screen';
+import type { ScreenProps } from '@/constants/navigation';
+import { LookAround } from '@/features/camera';
 
-export function LookAroundScreen(): ReactElement {
-  return <Screen />;
+export function LookAroundScreen({ route }: ScreenProps<'LookAround'>): ReactElement {
+  return <LookAround origin={route.params.origin} placeId={route.params.placeId} />;
 }

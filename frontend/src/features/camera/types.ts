@@ -1,4 +1,5 @@
 import type { DerivedValue } from 'react-native-reanimated';
+import type { CatalogPlace } from '@/features/places/types';
 
 export interface ViewPose {
   /** Clockwise from true north. */
@@ -9,3 +10,30 @@ export interface ViewPose {
 
 /** Changes without a React render. Null until the first sensor sample. */
 export type SharedPose = DerivedValue<ViewPose | null>;
+
+export type Side = 'left' | 'right';
+
+/** A place as seen from one position. */
+export interface Marker {
+  place: CatalogPlace;
+  distanceM: number;
+  bearingDeg: number;
+  /** Index of the label's row, counted up from the horizon. Null for a member of a group. */
+  row: number | null;
+}
+
+export interface VisibleMarker extends Marker {
+  direction: Side | 'ahead';
+}
+
+/** What the overlay shows at one pose. */
+export type OverlayView =
+  | { kind: 'noPose' | 'phoneFlat' | 'noneInRadius' }
+  | { kind: 'noneInView'; turnSide: Side }
+  | {
+      kind: 'markers';
+      /** Nearest first. */
+      markers: VisibleMarker[];
+      /** Includes the places beyond `MAX_MARKER_COUNT`. */
+      inViewCount: number;
+    };

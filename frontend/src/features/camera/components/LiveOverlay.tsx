@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OfflinePill } from '@/components/OfflinePill';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import {
+  ApproximatePositionPill,
+  LocationBanner,
+  useHighAccuracyLocation,
+} from '@/features/location';
+import {
+  clearFilters,
+  FilterChips,
+  useCatalog,
+  useFilteredPlaces,
+  useSharedFilter,
+} from '@/features/places';
+import { updateSettings, useSettings } from '@/features/settings';
+import { SIGHTS_CATEGORY_ID } from '../constants';
+import { useCameraPose } from '../hooks/use-orientation';
+import { useSteadyPosition } from '../hooks/use-steady-position';
+import { PlaceOverlay } from './PlaceOverlay';
+
+function storeRadius(radiusM: number): void {
+  updateSettings({ radiusM });
+}
+
+function selectSights(): void {
+  updateSettings({ activeCategoryIds: [SIGHTS_CATEGORY_ID] });
+}
+
+function useCanSelectSights(): boolean {
+  const { nodesById } = useCatalog().categoryTree;
+  const { categoryIds } = useSharedFilter();
+  const isSightsOnly =
+    categoryIds.length > 0 &&
+    categoryIds.every((id) => nodesById.get(id)?.pathIds.includes(SIGHTS_CATEGORY_ID));
+  return nodesById.has(SIGHTS_CATEGORY_ID) && !isSightsOnly;
+}
+
+/** The overlay at the phone's own position and pose, with the tabs' filter and the stored radius. */
+export function LiveOverlay(): ReactElement {
+  useHighAccuracyLocation();
+  const pose = useCameraPose();
+  const origin = useSteadyPosition();
+  const { places } = useFilteredPlaces();
+  const radiusM = useSettings((settings) => settings.radiusM);
+  const canSelectSights = useCanSelectSights();
+
+  const header = (
+    <View style={styles.header}>
+      <FilterChips />
+      <View style={styles.pills}>
+        <ApproximatePositionPill />
+        <OfflinePill />
+      </View>
+      <LocationBanner style={styles.banner} />
+    </View>
+  );
+  return (
+    <PlaceOverlay
+      pose={pose}
+      origin={origin}
+      places={places}
+      radiusM={radiusM}
+      header={header}
+      onRadiusChange={storeRadius}
+      onClearFilter={clearFilters}
+      onShowSights={canSelectSights ? selectSights : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  banner: { marginHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,55 @@
+import {
+  computeBearingDeg,
+  computeDistanceM,
+  normalizeHeading,
+  type Coordinate,
+} from '@lookabout/domain';
+import type { Marker } from '../types';
+import type { OverlayMetrics } from './overlay-geometry';
+
+type RowLimits = Pick<OverlayMetrics, 'rowCount' | 'labelSpacingDeg'>;
+
+/** Returns a function that reserves the lowest free row at a bearing, or returns null. */
+function createRowAllocator({
+  rowCount,
+  labelSpacingDeg,
+}: RowLimits): (bearingDeg: number) => number | null {
+  const rows = Array.from({ length: rowCount }, (_, row) => row);
+  const freeRowsByDegree = Array.from({ length: 360 }, () => rows);
+  const spacingDeg = Math.ceil(labelSpacingDeg);
+
+  return (bearingDeg) => {
+    const centerDeg = Math.floor(bearingDeg);
+    if (freeRowsByDegree[centerDeg].length === 0) return null;
+
+    const [row] = freeRowsByDegree[centerDeg];
+    for (let offsetDeg = -spacingDeg; offsetDeg <= spacingDeg; offsetDeg++) {
+      const degree = normalizeHeading(centerDeg + offsetDeg);
+      freeRowsByDegree[degree] = freeRowsByDegree[degree].filter((freeRow) => freeRow !== row);
+    }
+    return row;
+  };
+}
+
+/**
+ * Returns the places within `radiusM`, nearest first. Rows are assigned around the full circle, so
+ * they do not depend on the heading.
+ */
+export function layoutMarkers(
+  places: Marker['place'][],
+  origin: Coordinate,
+  radiusM: number,
+  rowLimits: RowLimits,
+): Marker[] {
+  const markers: Marker[] = [];
+  for (const place of places) {
+    const distanceM = computeDistanceM(origin, place);
+    if (distanceM > radiusM) continue;
+    markers.push({ place, distanceM, bearingDeg: computeBearingDeg(origin, place), row: null });
+  }
+  markers.sort((a, b) => a.distanceM - b.distanceM);
+
+  const allocateRow = createRowAllocator(rowLimits);
+  for (const marker of markers) marker.row = allocateRow(marker.bearingDeg);
+  return markers;
+}
