@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { reportFatalError } from '@lookabout/backend/src/core/fatal-error';
 import { startServer } from '@lookabout/backend/src/start-server';
+import { startMailServer } from '@lookabout/backend/test/mail-server';
 import type { ParsedMail } from 'mailparser';
-import { startMailServer } from '../servers/mail-server';
 import { probePort } from '../servers/probe-port';
 import { parseDevelopmentConfig } from './development-config';
 import { prepareDatabase } from './development-database';

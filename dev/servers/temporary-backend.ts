@@ -1,9 +1,9 @@
 import type { Database } from '@lookabout/backend/src/core/database';
 import { startServer, type RunningServer } from '@lookabout/backend/src/start-server';
+import { startMailServer } from '@lookabout/backend/test/mail-server';
 import { createTestDatabase } from '@lookabout/backend/test/test-database';
 import type { ParsedMail } from 'mailparser';
 import { parseDevelopmentConfig } from '../scripts/development-config';
-import { startMailServer } from './mail-server';
 import { probePort } from './probe-port';
 
 export interface TemporaryBackend extends RunningServer {

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import type { RunningServer } from '@lookabout/backend/src/start-server';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import type { RunningServer } from '../src/start-server';
 
-/** Starts a loopback SMTP server on a free port. It passes each mail to `onMail` and delivers none. */
+/** Starts a loopback SMTP server on a free port. It refuses a mail for which `onMail` throws. */
 export async function startMailServer(onMail: (mail: ParsedMail) => void): Promise<RunningServer> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
