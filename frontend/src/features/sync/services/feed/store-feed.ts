@@ -41,10 +41,12 @@ async function replacePlaces(sqlite: SqlConnection, feed: ContentFeed): Promise<
   else await runBulkStatement(sqlite, DELETE_PLACES, changedIds);
 
   const publishedPlaces = feed.places.filter((place) => !place.deleted);
+  const publishedIds = new Set(publishedPlaces.map((place) => place.id));
+  const isPublished = (row: { placeId: string }): boolean => publishedIds.has(row.placeId);
   await runBulkStatement(sqlite, INSERT_PLACES, publishedPlaces);
-  await runBulkStatement(sqlite, INSERT_OPENING_HOURS, feed.openingHours);
-  await runBulkStatement(sqlite, INSERT_SPECIAL_HOURS, feed.specialHours);
-  await runBulkStatement(sqlite, INSERT_IMAGES, feed.images);
+  await runBulkStatement(sqlite, INSERT_OPENING_HOURS, feed.openingHours.filter(isPublished));
+  await runBulkStatement(sqlite, INSERT_SPECIAL_HOURS, feed.specialHours.filter(isPublished));
+  await runBulkStatement(sqlite, INSERT_IMAGES, feed.images.filter(isPublished));
 }
 
 async function deleteUserDataOfTombstones(sqlite: SqlConnection, feed: ContentFeed): Promise<void> {

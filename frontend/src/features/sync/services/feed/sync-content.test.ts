@@ -190,6 +190,18 @@ describe('a delta', () => {
     ]);
   });
 
+  it('accepts a tombstone that still has hours', async () => {
+    const adapters = await createSyncedAdapters();
+    adapters.contentApi.publishChanges({
+      places: [buildPlace({ deleted: true })],
+      openingHours: [buildOpeningHours()],
+    });
+
+    await syncContent(adapters);
+
+    expect(getPlaceIds()).toEqual([]);
+  });
+
   it.each(['places', 'opening_hours', 'images', 'favourites', 'notes'])(
     "deletes a tombstone's rows from %s",
     async (tableName) => {
