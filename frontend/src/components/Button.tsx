@@ -73,7 +73,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: SHAPE.radius,
   },
-  compactButton: { minHeight: MIN_TOUCH_SIZE },
+  compactButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
   primary: { backgroundColor: colors.primary, ...createHardShadow(colors.emphasisShadow) },
   secondary: { ...createOutlineStyle(colors), borderColor: colors.primary },
   neutral: createCardStyle(colors),

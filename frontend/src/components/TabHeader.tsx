@@ -18,9 +18,10 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    rowGap: SPACING.xs,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.sm,
   },

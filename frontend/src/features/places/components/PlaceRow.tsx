@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
+import { useCatalog } from '../catalog-context';
 import { OpenBadge } from './OpenBadge';
 import { PlaceThumbnail } from './PlaceThumbnail';
 
@@ -21,6 +22,8 @@ export function PlaceRow({
   children,
   ...touchableProps
 }: PlaceRowProps): ReactElement {
+  // The title of an unnamed place already is its category's name.
+  const rootCategory = useCatalog().categoryTree.nodesById.get(place.category.pathIds[0]);
   return (
     <Touchable {...touchableProps} style={styles.row}>
       <View style={styles.summary}>
@@ -41,7 +44,7 @@ export function PlaceRow({
             )}
           </View>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {place.category.name}
+            {place.name ? place.category.name : place.street || rootCategory?.name}
           </AppText>
           <OpenBadge schedule={place} />
         </View>
