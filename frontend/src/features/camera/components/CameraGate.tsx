@@ -11,10 +11,16 @@ import { UnsupportedState } from './UnsupportedState';
 interface CameraGateProps extends PropsWithChildren {
   /** Shown above the unsupported and permission states. */
   fallbackHeader: ReactNode;
+  /** Replaces the Map and List buttons of the unsupported state. */
+  unsupportedActions?: ReactNode;
 }
 
 /** Mounts `children` over the live picture, or says why the camera view cannot run. */
-export function CameraGate({ fallbackHeader, children }: CameraGateProps): ReactElement {
+export function CameraGate({
+  fallbackHeader,
+  unsupportedActions,
+  children,
+}: CameraGateProps): ReactElement {
   const { camera } = useAdapters();
   const isScreenActive = useIsScreenActive();
   const support = useCameraSupport();
@@ -29,7 +35,9 @@ export function CameraGate({ fallbackHeader, children }: CameraGateProps): React
 
   if (support.status === 'unknown' || permission.status === null) return <DarkSurface />;
   if (support.status !== 'supported') {
-    return renderFallback(<UnsupportedState reason={support.status} />);
+    return renderFallback(
+      <UnsupportedState reason={support.status} actions={unsupportedActions} />,
+    );
   }
   if (permission.status !== 'granted') {
     return renderFallback(

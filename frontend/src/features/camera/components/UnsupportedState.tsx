@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -8,8 +8,37 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 const ICONS = { noSensors: 'compass-off-outline', noCamera: 'camera-off-outline' } as const;
 
-export function UnsupportedState({ reason }: { reason: keyof typeof ICONS }): ReactElement {
+function TabButtons(): ReactElement {
   const navigation = useAppNavigation();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.buttons}>
+      <Button
+        icon="map"
+        label={t('common.tabs.Map')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
+        style={styles.button}
+      />
+      <Button
+        variant="secondary"
+        icon="view-list"
+        label={t('common.tabs.List')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'List' })}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+interface UnsupportedStateProps {
+  reason: keyof typeof ICONS;
+  actions?: ReactNode;
+}
+
+export function UnsupportedState({
+  reason,
+  actions = <TabButtons />,
+}: UnsupportedStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <StateMessage
@@ -17,21 +46,7 @@ export function UnsupportedState({ reason }: { reason: keyof typeof ICONS }): Re
       title={t('camera.unsupported.title')}
       message={t(`camera.unsupported.${reason}`)}
     >
-      <View style={styles.buttons}>
-        <Button
-          icon="map"
-          label={t('common.tabs.Map')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
-          style={styles.button}
-        />
-        <Button
-          variant="secondary"
-          icon="view-list"
-          label={t('common.tabs.List')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'List' })}
-          style={styles.button}
-        />
-      </View>
+      {actions}
     </StateMessage>
   );
 }
