@@ -7,6 +7,8 @@ import type { Theme } from '@/constants/theme';
 
 export const ROUTE_WIDTHS = { line: 6, casing: 10 } as const;
 export const HEADING_CONE = { length: 52, halfAngleDeg: 30 } as const;
+/** The logo stands in the lower left corner. Its height includes its margins. */
+export const GOOGLE_LOGO_HEIGHT = 40;
 
 /** North is always up. */
 export interface MapCamera {

@@ -5,5 +5,6 @@ export { TownMap } from './components/TownMap';
 export { ZOOMS } from './constants';
 export { useMapSearch } from './hooks/use-map-search';
 export { useMapSelection } from './hooks/use-map-selection';
+export { useTownArea } from './hooks/use-town-area';
 export { buildPlaceMarker } from './services/build-markers';
 export type { TownMapHandle } from './types';

@@ -3,15 +3,13 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { GoogleMapProps } from '@/adapters/map';
+import { GOOGLE_LOGO_HEIGHT, type GoogleMapProps } from '@/adapters/map';
 import { MOTION_DURATION_MS } from '@/constants/theme';
 import { toCoordinate, toGoogleCamera, toMapCamera } from './conversions';
 import { GoogleHeadingCone } from './GoogleHeadingCone';
 import { GoogleMarker } from './GoogleMarker';
 import { GoogleRoute } from './GoogleRoute';
 import { buildMapStyle, OVERLAY_Z_INDEXES } from './map-style';
-
-const LOGO_HEIGHT = 40;
 
 export function GoogleMap({
   camera,
@@ -48,7 +46,7 @@ export function GoogleMap({
   }, [isReady, targetCamera, isMotionReduced]);
 
   // Google centres its camera between the paddings. Equal ones keep it at the centre of the view.
-  const topPadding = Math.min(bottomPadding, size.height - bottomPadding - LOGO_HEIGHT);
+  const topPadding = Math.min(bottomPadding, size.height - bottomPadding - GOOGLE_LOGO_HEIGHT);
   return (
     <MapView
       ref={mapRef}

@@ -21,7 +21,6 @@ export const GoogleMarker = memo(function GoogleMarker({
       zIndex={zIndex}
       tracksViewChanges={!isDrawn}
       tappable={onPress !== undefined}
-      accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={label}
       onPress={onPress}
       stopPropagation

@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import type { GoogleMapProps, MapComponent } from '@/adapters/map';
+import { useTileUrlTemplate } from '@/features/sync';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsScreenActive } from '@/hooks/use-is-screen-active';
 import { useGoogleMapState } from '../store';
 
-const READINESS_TIMEOUT_MS = 8000;
+const READINESS_TIMEOUT_MS = 10_000;
 
 /** Mounts `GoogleMap`, and records what `useMapProvider` needs to know about its start. */
 export function GoogleMapHost({
@@ -14,15 +15,19 @@ export function GoogleMapHost({
   const isOnline = useIsOnline();
   const isScreenActive = useIsScreenActive();
   const [isReady, setIsReady] = useState(false);
+  const hasLoadedOnline = useGoogleMapState((state) => state.hasLoadedOnline);
+  const hasTiles = useTileUrlTemplate(mapProps.theme.name) !== null;
+  // On a connection that carries no data the map is ready but blank, and the tiles serve better.
+  const isPending = !isReady || (!hasLoadedOnline && hasTiles);
 
   useEffect(() => {
-    if (isReady || !isScreenActive) return;
+    if (!isPending || !isScreenActive) return;
     const timer = setTimeout(
       () => useGoogleMapState.setState({ hasTimedOut: true }),
       READINESS_TIMEOUT_MS,
     );
     return () => clearTimeout(timer);
-  }, [isReady, isScreenActive]);
+  }, [isPending, isScreenActive]);
 
   // An Android map that is detached before it is ready never adds its children, so it starts anew.
   if (!isReady && !isScreenActive) return null;

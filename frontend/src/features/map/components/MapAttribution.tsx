@@ -5,14 +5,13 @@ import { AppText } from '@/components/AppText';
 import { applyOpacity, SHAPE, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 
-const GOOGLE_LOGO_HEIGHT = 36;
 const BACKGROUND_OPACITY = 0.9;
 
-export function MapAttribution({ hasGoogleLogo }: { hasGoogleLogo: boolean }): ReactElement {
+export function MapAttribution(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View style={[styles.label, { bottom: hasGoogleLogo ? GOOGLE_LOGO_HEIGHT : SPACING.sm }]}>
+    <View style={styles.label}>
       <AppText variant="micro" color="textSecondary" allowFontScaling={false} style={styles.text}>
         {t('settings.about.osmCredit')}
       </AppText>
@@ -22,12 +21,9 @@ export function MapAttribution({ hasGoogleLogo }: { hasGoogleLogo: boolean }): R
 
 const useStyles = createStylesHook((colors) => ({
   label: {
-    position: 'absolute',
-    left: SPACING.sm,
     paddingHorizontal: SPACING.xs,
     borderRadius: SHAPE.smallRadius,
     backgroundColor: applyOpacity(colors.background, BACKGROUND_OPACITY),
-    pointerEvents: 'none',
   },
   text: { fontSize: 11 },
 }));

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { GOOGLE_LOGO_HEIGHT } from '@/adapters/map';
 import { MOTION_DURATION_MS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { MapAttribution } from './MapAttribution';
 
@@ -14,14 +15,24 @@ export function MapControls({
     transform: [{ translateY: withTiming(-bottomPadding, { duration: MOTION_DURATION_MS }) }],
   }));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, offsetStyle]}>
-      <MapAttribution hasGoogleLogo={hasGoogleLogo} />
-      <View style={styles.buttons}>{children}</View>
-    </Animated.View>
+    <>
+      <Animated.View
+        style={[styles.attribution, hasGoogleLogo && styles.aboveGoogleLogo, offsetStyle]}
+      >
+        <MapAttribution />
+      </Animated.View>
+      <Animated.View style={[styles.buttons, offsetStyle]}>{children}</Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'box-none' },
+  attribution: {
+    position: 'absolute',
+    left: SPACING.sm,
+    bottom: SPACING.sm,
+    pointerEvents: 'none',
+  },
+  aboveGoogleLogo: { bottom: GOOGLE_LOGO_HEIGHT },
   buttons: { position: 'absolute', right: SCREEN_MARGIN, bottom: SCREEN_MARGIN, gap: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import { MAP_COLORS, type Coordinate } from '@lookabout/domain';
 import { useCallback, useEffect, useState, type ReactElement, type Ref } from 'react';
-import { useWindowDimensions, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { MapCamera, MapProps, MapSize } from '@/adapters/map';
 import { useTheme } from '@/contexts/theme-context';
@@ -14,6 +14,7 @@ import { FallbackMap } from './fallback/FallbackMap';
 import { GoogleMapHost } from './GoogleMapHost';
 import { LocateButton } from './LocateButton';
 import { MapControls } from './MapControls';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
 import { ZoomButtons } from './ZoomButtons';
 
 /** With less uncovered height than this, the zoom buttons give way. */
@@ -95,6 +96,7 @@ export function TownMap({
       ) : (
         <FallbackMap {...mapProps} panBounds={townArea.bounds} />
       )}
+      <StatusBarBackdrop />
       <MapControls bottomPadding={padding.bottom} hasGoogleLogo={GoogleMap !== null}>
         {size.height - padding.top - padding.bottom >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
           <ZoomButtons zoom={zoom} maxZoom={maxZoom} onChangeZoom={setZoom} />

@@ -7,6 +7,7 @@ import { useTileUrlTemplate } from '@/features/sync';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { ZOOMS } from '../constants';
 import { useGoogleMapState } from '../store';
+import { useHasScreenReader } from './use-has-screen-reader';
 
 interface MapProvider extends Pick<MapProps, 'tileUrlTemplate' | 'maxZoom'> {
   /** Null selects the fallback map. */
@@ -17,11 +18,14 @@ interface MapProvider extends Pick<MapProps, 'tileUrlTemplate' | 'maxZoom'> {
 export function useMapProvider(): MapProvider {
   const { GoogleMap } = useAdapters();
   const { hasLoadedOnline, hasTimedOut } = useGoogleMapState();
+  const hasScreenReader = useHasScreenReader();
   const isOnline = useIsOnline();
   const tileUrlTemplate = useTileUrlTemplate(useTheme().name);
 
   const fallbackProvider = { GoogleMap: null, tileUrlTemplate, maxZoom: ZOOMS.max };
   if (!GoogleMap || hasTimedOut) return fallbackProvider;
+  // A Google marker is a bitmap, and has a spoken name only together with Google's info window.
+  if (hasScreenReader && tileUrlTemplate !== null) return fallbackProvider;
   if (isOnline) return { GoogleMap, tileUrlTemplate: null, maxZoom: ZOOMS.max };
   // Google's map stays blank, overlays included, until it has loaded online once.
   if (!hasLoadedOnline || tileUrlTemplate === null) return fallbackProvider;

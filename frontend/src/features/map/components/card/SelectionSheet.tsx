@@ -30,7 +30,11 @@ export function SelectionSheet({
   const { t } = useTranslation();
   // The library's own parts have English labels, and hide the buttons from VoiceOver.
   return (
-    <Animated.View exiting={EXIT_ANIMATION} style={[StyleSheet.absoluteFill, styles.layer]}>
+    <Animated.View
+      exiting={EXIT_ANIMATION}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
       <BottomSheet
         accessible={false}
         accessibilityLabel={null}
@@ -68,7 +72,6 @@ export function SelectionSheet({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  layer: { pointerEvents: 'box-none' },
   sheet: {
     backgroundColor: colors.surface,
     borderColor: colors.border,

@@ -40,7 +40,7 @@ export function FallbackMap({
               />
             ))
           )}
-          {route && <FallbackRoute camera={camera} route={route} theme={theme} />}
+          {route && <FallbackRoute camera={camera} route={route} size={size} theme={theme} />}
         </Pressable>
         {headingCone && (
           <FallbackHeadingCone {...headingCone} camera={camera} color={theme.colors.primary} />

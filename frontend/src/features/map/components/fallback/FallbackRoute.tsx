@@ -7,7 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
-import { ROUTE_WIDTHS } from '@/adapters/map';
+import { ROUTE_WIDTHS, type MapSize } from '@/adapters/map';
 import type { Theme } from '@/constants/theme';
 import { computeScreenOffset } from '../../services/mercator-camera';
 import type { MercatorCamera } from '../../types';
@@ -18,17 +18,22 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 export const FallbackRoute = memo(function FallbackRoute({
   camera,
   route,
+  size: { width, height },
   theme,
 }: {
   camera: SharedValue<MercatorCamera>;
   route: Coordinate[];
+  size: MapSize;
   theme: Theme;
 }): ReactElement {
   const points = route.map(projectCoordinate);
   const path = useDerivedValue(() => {
     const currentCamera = camera.get();
-    const offsets = points.map((point) => computeScreenOffset(currentCamera, point));
-    return `M${offsets.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+    const vertices = points.map((point) => {
+      const { x, y } = computeScreenOffset(currentCamera, point);
+      return `${(width / 2 + x).toFixed(1)} ${(height / 2 + y).toFixed(1)}`;
+    });
+    return `M${vertices.join('L')}`;
   });
   const casingProps = useAnimatedProps(() => ({ d: path.get() }));
   const lineProps = useAnimatedProps(() => ({ d: path.get() }));
