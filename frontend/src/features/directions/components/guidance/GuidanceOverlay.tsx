@@ -1,0 +1,67 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  MarkerLayer,
+  OverlayFrame,
+  RaisePhoneHint,
+  useCameraPose,
+  useCompassHeading,
+  useOverlayMetrics,
+  useOverlayView,
+} from '@/features/camera';
+import { useUserPosition } from '@/features/location';
+import { getProgress } from '../../services/trip-status';
+import type { Trip } from '../../types';
+import { TripPanel } from '../panel/TripPanel';
+import { TripHeader } from '../TripHeader';
+import { GroundPath } from './GroundPath';
+import { TurnHint } from './TurnHint';
+
+/** The route on the ground and the destination's marker, over the camera's picture. */
+export function GuidanceOverlay({
+  trip,
+  onShowMap,
+}: {
+  trip: Trip;
+  onShowMap: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const pose = useCameraPose();
+  const headingDeg = useCompassHeading();
+  const origin = useUserPosition();
+  const places = useMemo(() => [trip.place], [trip.place]);
+  const { metrics, layoutHandlers } = useOverlayMetrics();
+  const { view } = useOverlayView({ pose, origin, places, radiusM: Infinity }, metrics);
+  const progress = getProgress(trip.status);
+  const isRaised = view.kind === 'markers' || view.kind === 'noneInView';
+
+  const scene = isRaised && (
+    <MarkerLayer
+      markers={view.kind === 'markers' ? view.markers : []}
+      pose={pose}
+      metrics={metrics}
+    >
+      {progress && trip.status.phase !== 'planning' && (
+        <GroundPath progress={progress} pose={pose} metrics={metrics} />
+      )}
+    </MarkerLayer>
+  );
+  const panel = (
+    <TripPanel
+      trip={trip}
+      headingDeg={headingDeg}
+      viewAction={{ icon: 'map', label: t('directions.mapView'), onPress: onShowMap }}
+    />
+  );
+  return (
+    <OverlayFrame
+      layoutHandlers={layoutHandlers}
+      scene={scene}
+      header={<TripHeader trip={trip} />}
+      footer={panel}
+    >
+      {progress && view.kind === 'phoneFlat' && <RaisePhoneHint />}
+      {progress && isRaised && <TurnHint bearingDeg={progress.bearingDeg} pose={pose} />}
+    </OverlayFrame>
+  );
+}

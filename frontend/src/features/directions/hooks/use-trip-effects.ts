@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useAdapters } from '@/contexts/adapters-context';
+import { useIsScreenActive } from '@/hooks/use-is-screen-active';
+import { getProgress } from '../services/trip-status';
+import { setActiveRoute } from '../store';
+import type { Trip } from '../types';
+
+/** Publishes the route, keeps the screen awake while it leads the user, and plays a haptic on arrival. */
+export function useTripEffects({ status, routeLine }: Trip): void {
+  const { system } = useAdapters();
+  const isLeading = useIsScreenActive() && getProgress(status) !== null;
+  const hasArrived = status.phase === 'arrived';
+
+  useEffect(() => {
+    setActiveRoute(routeLine);
+    return () => setActiveRoute(null);
+  }, [routeLine]);
+
+  useEffect(() => {
+    if (!isLeading) return;
+    system.setKeepAwake(true);
+    return () => system.setKeepAwake(false);
+  }, [system, isLeading]);
+
+  useEffect(() => {
+    if (hasArrived) system.playHaptic();
+  }, [system, hasArrived]);
+}

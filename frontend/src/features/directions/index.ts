@@ -1,0 +1,1 @@
+export { TripView } from './components/TripView';
