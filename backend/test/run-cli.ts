@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 const CLI_PATH = fileURLToPath(new URL('../src/cli/index.ts', import.meta.url));
 
 /** Runs the command line in a child process, on the database at `databaseUrl`. */
-export function runCli(databaseUrl: string, cliArguments: string[]) {
+export function runCli(databaseUrl: string, cliArguments: string[], stdin = '') {
   return new Promise<{ exitCode: number | null; stdout: string; stderr: string }>((resolve) => {
     const child = execFile(
       process.execPath,
@@ -12,5 +12,6 @@ export function runCli(databaseUrl: string, cliArguments: string[]) {
       { env: { ...process.env, DATABASE_URL: databaseUrl }, maxBuffer: Infinity },
       (_, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
     );
+    child.stdin?.end(stdin);
   });
 }

@@ -49,7 +49,8 @@ export async function getSession(database: Database, token: string): Promise<Ope
         gt(operatorSessions.expiresAt, new Date()),
       ),
     );
-  if (sessions.length === 0) throw new AuthenticationError('You are not signed in.');
+  if (sessions.length === 0)
+    throw new AuthenticationError('Your session had ended. Try again once you are signed in.');
   return { ...sessions[0], token };
 }
 

@@ -1,6 +1,7 @@
 import type { InjectOptions, RouteOptions } from 'fastify';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { z } from 'zod';
+import { signInNewOperator } from '../console-client';
 import { buildFeedback } from '../feedback-helpers';
 import { storeTown } from '../store-content';
 import { storePlaces } from '../store-places';
@@ -63,6 +64,13 @@ await storePlaces(database, {});
 afterAll(close);
 
 let requestCount = 0;
+let sessionHeaders = await signInNewOperator({ app, database });
+
+// The test of the sign-out route ends the session.
+beforeEach(async () => {
+  const { statusCode } = await app.inject({ url: '/admin/api/session', headers: sessionHeaders });
+  if (statusCode !== 200) sessionHeaders = await signInNewOperator({ app, database });
+});
 
 function listSchemaFields(schema: unknown) {
   if (!(schema instanceof z.ZodType)) return [];
@@ -106,6 +114,7 @@ function sendRequest(
     payload: bodyEntries.length > 0 ? Object.fromEntries(bodyEntries) : undefined,
     remoteAddress: `2001:db8:${(++requestCount).toString(16)}::1`,
     ...options,
+    headers: { ...sessionHeaders, ...options?.headers },
   });
 }
 
