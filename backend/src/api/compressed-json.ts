@@ -21,8 +21,9 @@ export async function compressJson(value: object): Promise<CompressedJson> {
 export function sendCompressedJson(
   reply: FastifyReply,
   { gzipBody, uncompressedByteSize, etag }: CompressedJson,
+  contentType = 'application/json; charset=utf-8',
 ): FastifyReply {
-  reply.type('application/json; charset=utf-8').headers({
+  reply.type(contentType).headers({
     ETag: etag,
     Vary: 'Accept-Encoding',
     'X-Uncompressed-Length': uncompressedByteSize,

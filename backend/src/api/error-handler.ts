@@ -82,16 +82,23 @@ function translateError(error: FastifyError, request: FastifyRequest): HttpError
   );
 }
 
+/** Logs a server error, sets the status and headers of `reply`, and returns the JSON body. */
+export function prepareErrorReply(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): object {
+  const { statusCode, ...details } = translateError(error, request);
+  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  if (statusCode === 503) reply.header('Retry-After', OUTAGE_RETRY_AFTER_SECONDS);
+  reply.code(statusCode).header('Cache-Control', 'no-store');
+  return { error: STATUS_CODES[statusCode], ...details };
+}
+
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, ...details } = translateError(error, request);
-  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
-  if (statusCode === 503) reply.header('Retry-After', OUTAGE_RETRY_AFTER_SECONDS);
-  reply
-    .code(statusCode)
-    .header('Cache-Control', 'no-store')
-    .send({ error: STATUS_CODES[statusCode], ...details });
+  reply.send(prepareErrorReply(error, request, reply));
 }

@@ -26,6 +26,16 @@ it.each(['/health', '/content', '/files/photo.jpg'])('answers GET %s with 503', 
   expect(await server.getStatus(path)).toBe(503);
 });
 
+it('shows a visitor of the web guide an outage page', async () => {
+  const { proxy, server } = await setUpProxiedServer();
+  proxy.startOutage();
+
+  const response = await fetch(server.url);
+
+  expect(response.status).toBe(503);
+  expect(await response.text()).toContain('<h1>The guide is unavailable right now</h1>');
+});
+
 it('asks the sender of feedback to retry', async () => {
   const { proxy, server } = await setUpProxiedServer();
   proxy.startOutage();

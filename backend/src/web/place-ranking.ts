@@ -1,0 +1,73 @@
+import {
+  computeBounds,
+  computeDistanceM,
+  containsCoordinate,
+  expandBounds,
+  groupBy,
+  normalizeSearchText,
+  type Catalog,
+  type CatalogPlace,
+  type CategoryNode,
+  type Coordinate,
+} from '@lookabout/domain';
+
+const NEARBY_MARGIN_M = 500;
+const NEARBY_PLACE_COUNT = 6;
+
+export interface CategorySection {
+  category: CategoryNode;
+  places: CatalogPlace[];
+}
+
+/** A photo outweighs a description, and a description outweighs a name. */
+function scoreCompleteness({ images, description, name }: CatalogPlace): number {
+  return 4 * images.length + 2 * Number(description !== '') + Number(name !== '');
+}
+
+/** Orders the matches of `query`: those with it in their title first, then the most complete. */
+export function rankMatches(
+  catalog: Catalog,
+  matches: CatalogPlace[],
+  query: string,
+): CatalogPlace[] {
+  const sortedMatches = matches.toSorted((a, b) => scoreCompleteness(b) - scoreCompleteness(a));
+  if (query === '') return sortedMatches;
+
+  const normalizedQuery = normalizeSearchText(query);
+  const titleEntries = catalog.searchIndex.filter(({ title }) => title.includes(normalizedQuery));
+  const titleMatches = new Set(titleEntries.map((entry) => entry.place));
+  return sortedMatches.sort((a, b) => Number(titleMatches.has(b)) - Number(titleMatches.has(a)));
+}
+
+/**
+ * Returns a section per top-level category that has places. The most complete places come first,
+ * and among equals those nearest to `center`.
+ */
+export function buildCategorySections(
+  { places, categoryTree }: Catalog,
+  center: Coordinate | null,
+): CategorySection[] {
+  const rankedPlaces = places
+    .map((place) => ({
+      place,
+      score: scoreCompleteness(place),
+      distanceM: center ? computeDistanceM(center, place) : 0,
+    }))
+    .sort((a, b) => b.score - a.score || a.distanceM - b.distanceM)
+    .map(({ place }) => place);
+  const placesByRootId = groupBy(rankedPlaces, (place) => place.category.pathIds[0]);
+  return categoryTree.roots
+    .map((category) => ({ category, places: placesByRootId.get(category.id) ?? [] }))
+    .filter((section) => section.places.length > 0);
+}
+
+/** Returns the named places around `origin`, nearest first. */
+export function listNearbyPlaces({ places }: Catalog, origin: CatalogPlace): CatalogPlace[] {
+  const bounds = expandBounds(computeBounds([origin]), NEARBY_MARGIN_M);
+  return places
+    .filter((place) => containsCoordinate(bounds, place) && place !== origin && place.name !== '')
+    .map((place) => ({ place, distanceM: computeDistanceM(origin, place) }))
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .slice(0, NEARBY_PLACE_COUNT)
+    .map(({ place }) => place);
+}
