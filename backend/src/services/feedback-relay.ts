@@ -1,4 +1,4 @@
-import type { FeedbackTopic } from '@lookabout/domain';
+import { FEEDBACK_TOPIC_LABELS } from '@lookabout/domain';
 import { eq } from 'drizzle-orm';
 import type { SendMailOptions } from 'nodemailer';
 import type { AppContext } from '../core/app-context';
@@ -10,17 +10,11 @@ import type { FeedbackMessage } from './feedback-messages';
 
 const SUBJECT_EXCERPT_LENGTH = 60;
 
-const TOPIC_LABELS: Record<FeedbackTopic, string> = {
-  question: 'Question',
-  suggestion: 'Suggestion',
-  technical: 'Technical note',
-};
-
 /** The excerpt keeps mail clients from grouping different visitors into one conversation. */
 function formatSubject({ topic, body }: FeedbackMessage): string {
   const codePoints = [...body.replace(/[\s\p{Control}]+/gu, ' ')];
   const ellipsis = codePoints.length > SUBJECT_EXCERPT_LENGTH ? '…' : '';
-  return `${TOPIC_LABELS[topic]}: ${codePoints.slice(0, SUBJECT_EXCERPT_LENGTH).join('')}${ellipsis}`;
+  return `${FEEDBACK_TOPIC_LABELS[topic]}: ${codePoints.slice(0, SUBJECT_EXCERPT_LENGTH).join('')}${ellipsis}`;
 }
 
 function composeMail(message: FeedbackMessage, config: Config): SendMailOptions {

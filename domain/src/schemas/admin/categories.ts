@@ -6,7 +6,7 @@ const MAX_NAME_LENGTH = 60;
 
 export const categoryInputSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name'),
-  icon: z.string('Choose an icon'),
+  icon: z.string().min(1, 'Choose an icon'),
   parentId: z.string().nullable(),
 });
 export type CategoryInput = z.infer<typeof categoryInputSchema>;

@@ -1,0 +1,82 @@
+import { categoryInputSchema, type CategoryInput } from '@lookabout/domain';
+import { Modal, Stack, TextInput } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { FormFooter } from '@/components/FormFooter';
+import { useApiForm } from '@/hooks/use-api-form';
+import { showSuccess } from '@/services/toasts';
+import { createCategory, updateCategory } from '../services/categories.api';
+import type { IndexedCategory } from '../services/category-index';
+import { CategoryDeletion } from './CategoryDeletion';
+import { CategorySelect } from './CategorySelect';
+import { IconPicker } from './IconPicker';
+
+const NEW_CATEGORY: CategoryInput = { name: '', icon: '', parentId: null };
+
+interface CategoryFormProps {
+  /** Null adds a category. */
+  category: IndexedCategory | null;
+  onClose: () => void;
+}
+
+function CategoryForm({ category, onClose }: CategoryFormProps): ReactElement {
+  const { form, submitForm, status } = useApiForm({
+    schema: categoryInputSchema,
+    initialValues: category ?? NEW_CATEGORY,
+    saveInput: (input) => (category ? updateCategory(category.id, input) : createCategory(input)),
+    onSaved: () => {
+      showSuccess('The category is saved.');
+      onClose();
+    },
+  });
+
+  return (
+    <form onSubmit={submitForm} noValidate>
+      <Stack gap="lg">
+        <TextInput
+          label="Name"
+          description="The app translates the built-in names. A name that you type is the same in every language."
+          data-autofocus
+          {...form.getInputProps('name')}
+        />
+        {!category?.isProtected && (
+          <CategorySelect
+            label="Belongs to"
+            emptyLabel="Nothing: it is a main category"
+            isSelectable={({ isActive, pathIds }) =>
+              isActive && !(category && pathIds.includes(category.id))
+            }
+            {...form.getInputProps('parentId')}
+          />
+        )}
+        <IconPicker
+          initialIcon={category && { name: category.icon, path: category.iconPath }}
+          error={form.errors.icon}
+          onChange={(icon) => form.setFieldValue('icon', icon)}
+        />
+        <FormFooter status={status} submitLabel="Save category">
+          {category && !category.isProtected && (
+            <CategoryDeletion category={category} onDeleted={onClose} />
+          )}
+        </FormFooter>
+      </Stack>
+    </form>
+  );
+}
+
+export function CategoryDialog({
+  category,
+  isOpen,
+  onClose,
+}: CategoryFormProps & { isOpen: boolean }): ReactElement {
+  return (
+    <Modal
+      opened={isOpen}
+      onClose={onClose}
+      closeOnClickOutside={false}
+      size="lg"
+      title={category ? 'Edit category' : 'Add a category'}
+    >
+      <CategoryForm key={category?.id} category={category} onClose={onClose} />
+    </Modal>
+  );
+}

@@ -1,0 +1,22 @@
+import type { CategoryDetails, CategoryIcon, CategoryInput } from '@lookabout/domain';
+import { apiClient, fetchJson } from '@/services/api-client';
+
+export function fetchCategories(): Promise<CategoryDetails[]> {
+  return fetchJson('/categories');
+}
+
+export function fetchIcons(search: string): Promise<CategoryIcon[]> {
+  return fetchJson('/icons', { search });
+}
+
+export async function createCategory(input: CategoryInput): Promise<void> {
+  await apiClient.post('/categories', input);
+}
+
+export async function updateCategory(categoryId: string, input: CategoryInput): Promise<void> {
+  await apiClient.put(`/categories/${categoryId}`, input);
+}
+
+export async function deleteCategory(categoryId: string): Promise<void> {
+  await apiClient.delete(`/categories/${categoryId}`);
+}

@@ -1,0 +1,54 @@
+import { photoTextsSchema, type EditablePhoto } from '@lookabout/domain';
+import { Button, Stack, TextInput } from '@mantine/core';
+import { getHotkeyHandler } from '@mantine/hooks';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/Banner';
+import { useApiForm } from '@/hooks/use-api-form';
+import { showSuccess } from '@/services/toasts';
+import { savePhotoTexts } from '../services/photos.api';
+
+/** Saves on Enter, and when the focus leaves both fields. */
+export function PhotoTextFields({ photo }: { photo: EditablePhoto }): ReactElement {
+  const { form, submitForm, status } = useApiForm({
+    schema: photoTextsSchema,
+    initialValues: { caption: photo.caption, credit: photo.credit },
+    saveInput: (texts) => savePhotoTexts(photo.id, texts),
+    onSaved: () => showSuccess('Caption and credit are saved.'),
+  });
+  const saveChanges = (): void => {
+    // `submitForm` would move the focus back to an invalid field.
+    if (status.hasChanges && !form.validate().hasErrors) submitForm();
+  };
+  // Also keeps Enter from submitting the surrounding form of the place.
+  const handleKeyDown = getHotkeyHandler([['Enter', saveChanges]]);
+
+  return (
+    <Stack
+      gap="xs"
+      flex="1 1 10rem"
+      onBlur={({ currentTarget, relatedTarget }) => {
+        if (!currentTarget.contains(relatedTarget)) saveChanges();
+      }}
+    >
+      <TextInput label="Caption" onKeyDown={handleKeyDown} {...form.getInputProps('caption')} />
+      <TextInput
+        label="Credit"
+        onKeyDown={handleKeyDown}
+        placeholder="Photographer, licence"
+        {...form.getInputProps('credit')}
+      />
+      {status.errorMessage && (
+        <Banner
+          tone="error"
+          action={
+            <Button variant="default" onClick={saveChanges}>
+              Try again
+            </Button>
+          }
+        >
+          {status.errorMessage}
+        </Banner>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export { PhotoManager } from './components/PhotoManager';

@@ -1,0 +1,2 @@
+export { PlaceEditor } from './components/PlaceEditor';
+export { usePlace } from './hooks/use-place';

@@ -1,0 +1,4 @@
+export interface SelectionProps {
+  selectedIds: string[];
+  onSelectionChange: (placeIds: string[]) => void;
+}

@@ -1,0 +1,3 @@
+export { ExportSection } from './components/ExportSection';
+export { ImportFileSection } from './components/ImportFileSection';
+export { ImportPreview } from './components/ImportPreview';

@@ -1,0 +1,9 @@
+export { LegalTextsForm } from './components/LegalTextsForm';
+export { MapImportPanel } from './components/MapImportPanel';
+export { MapImportReport } from './components/MapImportReport';
+export { OperatorForm } from './components/OperatorForm';
+export { TownBasicsForm } from './components/TownBasicsForm';
+export { TownMap } from './components/TownMap';
+export { TownSections } from './components/TownSections';
+export { useMapImport, useRefreshAfterMapImport } from './hooks/use-map-import';
+export { useTown } from './hooks/use-town';
