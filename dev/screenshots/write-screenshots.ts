@@ -8,11 +8,11 @@ import { createPhone, VIEWPORTS, type PhoneOptions } from '../browser/phone';
 import { takeStableScreenshot } from '../browser/stable-screenshot';
 import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from '../paths';
 import { startPreviewEnvironment, type PreviewUrls } from '../servers/preview-environment';
+import { capturePage, type PageScenario, type PageVariant } from './page-scenario';
 import type { Scenario } from './scenario';
 
-const SCENARIO_DIRECTORY_URL = new URL('scenarios/', import.meta.url);
 const SCREENSHOT_DIRECTORY = join(OUTPUT_DIRECTORY, 'screenshots');
-const CONCURRENT_PHONE_COUNT = 2;
+const CONCURRENT_PAGE_COUNT = 2;
 
 /** One launch of the app. The theme can change while it runs, so it yields several files. */
 interface Capture {
@@ -21,11 +21,18 @@ interface Capture {
   files: { name: string; theme: ThemeName }[];
 }
 
-async function loadScenarios(): Promise<Scenario[]> {
-  const scenarios: Scenario[] = [];
-  for (const fileName of await readdir(SCENARIO_DIRECTORY_URL)) {
-    const moduleUrl = new URL(fileName, SCENARIO_DIRECTORY_URL);
-    const module = (await import(moduleUrl.href)) as { scenarios: Scenario[] };
+interface PageCapture {
+  scenario: PageScenario;
+  variant: PageVariant;
+  name: string;
+}
+
+async function loadScenarios<Item>(directoryName: string): Promise<Item[]> {
+  const directoryUrl = new URL(`${directoryName}/`, import.meta.url);
+  const scenarios: Item[] = [];
+  for (const fileName of await readdir(directoryUrl)) {
+    const moduleUrl = new URL(fileName, directoryUrl);
+    const module = (await import(moduleUrl.href)) as { scenarios: Item[] };
     scenarios.push(...module.scenarios);
   }
   return scenarios;
@@ -55,6 +62,31 @@ function planCaptures(scenario: Scenario, namePattern: RegExp): Capture[] {
     .filter(({ files }) => files.length > 0);
 }
 
+function planPageCaptures(scenario: PageScenario, namePattern: RegExp): PageCapture[] {
+  return scenario.variants
+    .map((variant) => ({ scenario, variant, name: `${scenario.name}-${variant}.png` }))
+    .filter(({ name }) => namePattern.test(name));
+}
+
+async function writeScreenshot(name: string, png: Buffer): Promise<void> {
+  const filePath = join(SCREENSHOT_DIRECTORY, name);
+  await writeFile(filePath, png);
+  console.log(relative(ROOT_DIRECTORY, filePath));
+}
+
+async function runPageCapture(
+  browser: Browser,
+  { apiUrl }: PreviewUrls,
+  { scenario, variant, name }: PageCapture,
+): Promise<void> {
+  try {
+    await writeScreenshot(name, await capturePage(browser, apiUrl, scenario, variant));
+  } catch (error) {
+    console.error(`${name} failed:`, error);
+    process.exitCode = 1;
+  }
+}
+
 async function runCapture(
   browser: Browser,
   urls: PreviewUrls,
@@ -66,10 +98,8 @@ async function runCapture(
     if (scenario.tab) await phone.openTab(scenario.tab);
     await scenario.prepareScreen?.(phone);
     for (const { name, theme } of files) {
-      const filePath = join(SCREENSHOT_DIRECTORY, name);
       await phone.page.emulateMedia({ colorScheme: theme });
-      await writeFile(filePath, await takeStableScreenshot(phone.page));
-      console.log(relative(ROOT_DIRECTORY, filePath));
+      await writeScreenshot(name, await takeStableScreenshot(phone.page));
     }
   } catch (error) {
     console.error(`${files[0].name} failed:`, error, ...(await phone.page.pageErrors()));
@@ -80,8 +110,11 @@ async function runCapture(
 }
 
 const namePattern = new RegExp(process.argv[2] ?? '');
-const captures = (await loadScenarios()).flatMap((scenario) => planCaptures(scenario, namePattern));
-if (captures.length === 0) {
+const scenarios = await loadScenarios<Scenario>('scenarios');
+const pageScenarios = await loadScenarios<PageScenario>('page-scenarios');
+const captures = scenarios.flatMap((scenario) => planCaptures(scenario, namePattern));
+const pageCaptures = pageScenarios.flatMap((scenario) => planPageCaptures(scenario, namePattern));
+if (captures.length + pageCaptures.length === 0) {
   console.error(`No screenshot's file name matches ${namePattern}.`);
   process.exit(1);
 }
@@ -90,10 +123,11 @@ await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
 const browser = await launchChromium();
 const environment = await startPreviewEnvironment();
 try {
-  const limit = pLimit(CONCURRENT_PHONE_COUNT);
-  await Promise.all(
-    captures.map((capture) => limit(runCapture, browser, environment.urls, capture)),
-  );
+  const limit = pLimit(CONCURRENT_PAGE_COUNT);
+  await Promise.all([
+    ...captures.map((capture) => limit(runCapture, browser, environment.urls, capture)),
+    ...pageCaptures.map((capture) => limit(runPageCapture, browser, environment.urls, capture)),
+  ]);
 } finally {
   await browser.close();
   await environment.close();
