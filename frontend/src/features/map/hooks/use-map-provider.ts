@@ -9,6 +9,9 @@ import { ZOOMS } from '../constants';
 import { useGoogleMapState } from '../store';
 import { useHasScreenReader } from './use-has-screen-reader';
 
+/** Google's own map stays sharp at a zoom at which enlarged tiles blur. */
+const MAX_VECTOR_ZOOM = 20;
+
 interface MapProvider extends Pick<MapProps, 'tileUrlTemplate' | 'maxZoom'> {
   /** Null selects the fallback map. */
   GoogleMap: MapComponent | null;
@@ -26,7 +29,7 @@ export function useMapProvider(): MapProvider {
   if (!GoogleMap || hasTimedOut) return fallbackProvider;
   // A Google marker is a bitmap, and has a spoken name only together with Google's info window.
   if (hasScreenReader && tileUrlTemplate !== null) return fallbackProvider;
-  if (isOnline) return { GoogleMap, tileUrlTemplate: null, maxZoom: ZOOMS.max };
+  if (isOnline) return { GoogleMap, tileUrlTemplate: null, maxZoom: MAX_VECTOR_ZOOM };
   // Google's map stays blank, overlays included, until it has loaded online once.
   if (!hasLoadedOnline || tileUrlTemplate === null) return fallbackProvider;
   // Its iOS overlay does not enlarge tiles.

@@ -3,7 +3,6 @@ import {
   projectCoordinate,
   unprojectPoint,
   type Bounds,
-  type Coordinate,
   type MercatorPoint,
 } from '@lookabout/domain';
 import type { MapCamera, MapSize } from '@/adapters/map';

@@ -7,7 +7,6 @@ import { CategoryIcon } from '@/features/places';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 
 const ICON_SIZES = { idle: 30, selected: 44 };
-const MAX_BADGE_COUNT = 99;
 
 interface PlacePinProps {
   look: Pick<CategoryNode, 'icon' | 'color'>;
@@ -29,7 +28,7 @@ export function PlacePin({ look, isSelected, otherPlaceCount }: PlacePinProps): 
       {otherPlaceCount > 0 && (
         <View style={styles.badge}>
           <AppText variant="microStrong" allowFontScaling={false} style={styles.badgeText}>
-            {`+${Math.min(otherPlaceCount, MAX_BADGE_COUNT)}`}
+            {`+${otherPlaceCount}`}
           </AppText>
         </View>
       )}

@@ -1,0 +1,52 @@
+import type { Page } from 'playwright-core';
+import { describe, expect, it } from 'vitest';
+import { openPhone } from '../browser-fixtures';
+
+const POLL_OPTIONS = { timeout: 30_000 };
+const DRAG_OPTIONS = { steps: 10 };
+
+function getCastlePin(page: Page) {
+  return page.getByLabel(/^Withenford Castle/);
+}
+
+async function getCastleX(page: Page) {
+  return (await getCastlePin(page).boundingBox())!.x;
+}
+
+describe('Map', () => {
+  it('moves the pins with a drag', async () => {
+    const { page } = await openPhone();
+    await getCastlePin(page).hover();
+    const startX = await getCastleX(page);
+
+    await page.mouse.down();
+    await page.mouse.move(startX - 100, 300, DRAG_OPTIONS);
+
+    await expect.poll(() => getCastleX(page), POLL_OPTIONS).toBeLessThan(startX - 80);
+  });
+
+  it('closes the card of a pin with a swipe down', async () => {
+    const { page } = await openPhone();
+    const handle = page.getByRole('button', { name: 'Close card' });
+    await getCastlePin(page).click();
+    await handle.hover();
+
+    await page.mouse.down();
+    await page.mouse.move(200, 800, DRAG_OPTIONS);
+    await page.mouse.up();
+
+    await expect.poll(() => handle.count(), POLL_OPTIONS).toBe(0);
+  });
+
+  it('draws the stored tiles after a restart without a connection', async () => {
+    const phone = await openPhone();
+    await phone.setOffline(true);
+
+    await phone.launchApp();
+
+    const tiles = phone.page.locator('img[src*="/16/"]');
+    const getWidths = () =>
+      tiles.evaluateAll((images: HTMLImageElement[]) => images.map((image) => image.naturalWidth));
+    await expect.poll(getWidths, POLL_OPTIONS).toContain(512);
+  });
+});
