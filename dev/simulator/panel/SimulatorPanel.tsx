@@ -68,6 +68,6 @@ export function SimulatorPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { width: PANEL_WIDTH, maxHeight: '95%' },
-  content: { gap: SPACING.md, padding: SPACING.lg },
+  content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
   chips: { flexDirection: 'row', justifyContent: 'space-between' },
 });
