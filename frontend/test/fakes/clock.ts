@@ -1,14 +1,11 @@
 /** Noon on a Monday in the town of `buildTown`. */
 const DEFAULT_TIME = '2027-01-11T12:00+01:00';
 
-/** Stands still between calls. Times are ISO 8601 with a UTC offset. */
+/** Moves only through `addTime`. `time` is ISO 8601 with a UTC offset. */
 export function createFakeClock(time = DEFAULT_TIME) {
   let timeMs = Date.parse(time);
   return {
     getTimeMs: () => timeMs,
-    setTime(newTime: string) {
-      timeMs = Date.parse(newTime);
-    },
     addTime(durationMs: number) {
       timeMs += durationMs;
     },
