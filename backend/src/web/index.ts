@@ -1,5 +1,5 @@
 import type { Router } from '../api/router';
-import { cachePerRevision } from '../services/web-cache';
+import { cachePerRevision } from '../services/revision-cache';
 import { loadWebContent } from '../services/web-content';
 import { assetsRouter } from './routers/assets';
 import { geoJsonRouter } from './routers/geojson';

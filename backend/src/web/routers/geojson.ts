@@ -2,7 +2,7 @@ import { createPlacePageUrl } from '@lookabout/domain';
 import type { Feature } from 'geojson';
 import { compressJson, sendCompressedJson } from '../../api/compressed-json';
 import type { App } from '../../api/router';
-import { cachePerRevision } from '../../services/web-cache';
+import { cachePerRevision } from '../../services/revision-cache';
 import type { PublishedPlace } from '../../services/web-content';
 import { createPlaceFeature } from '../../spreadsheets/write-places';
 import { GEOJSON_PATH } from '../paths';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { App } from '../../api/router';
 import { NotFoundError } from '../../core/errors';
-import { cachePerRevision } from '../../services/web-cache';
+import { cachePerRevision } from '../../services/revision-cache';
 import type { WebContent } from '../../services/web-content';
 import { getListPath } from '../list-selection';
 import { getPlacePath, LEGAL_PAGES, SHOPPING_PATH, TOWN_PATH } from '../paths';
