@@ -6,6 +6,7 @@ const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 const PAGE_VARIANTS = {
   desktop: { viewport: DESKTOP_VIEWPORT },
   'desktop-dark': { viewport: DESKTOP_VIEWPORT, colorScheme: 'dark' },
+  tablet: { viewport: { width: 820, height: 1180 }, hasTouch: true },
   phone: { viewport: VIEWPORTS.medium, deviceScaleFactor: 2 },
   'small-de': { viewport: VIEWPORTS.small, deviceScaleFactor: 2, locale: 'de-DE' },
 } satisfies Record<string, BrowserContextOptions>;
@@ -18,6 +19,8 @@ export interface PageScenario {
   path: string;
   variants: PageVariant[];
   preparePage?: (page: Page) => Promise<unknown>;
+  /** For dialogs and sticky bars. By default the whole page is captured. */
+  isViewportOnly?: boolean;
 }
 
 /** Lazy images below the viewport would be missing from a full-page screenshot. */
@@ -28,11 +31,11 @@ async function loadAllImages(page: Page): Promise<void> {
   });
 }
 
-/** Returns a PNG of the whole page. */
+/** Returns a PNG. */
 export async function capturePage(
   browser: Browser,
   origin: string,
-  { path, preparePage }: PageScenario,
+  { path, preparePage, isViewportOnly }: PageScenario,
   variant: PageVariant,
 ): Promise<Buffer> {
   const page = await browser.newPage({
@@ -45,7 +48,7 @@ export async function capturePage(
     await preparePage?.(page);
     await page.waitForLoadState();
     await loadAllImages(page);
-    return await page.screenshot({ fullPage: true, animations: 'disabled' });
+    return await page.screenshot({ fullPage: !isViewportOnly, animations: 'disabled' });
   } finally {
     await page.close();
   }

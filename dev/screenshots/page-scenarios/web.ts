@@ -1,6 +1,6 @@
 import type { PageScenario, PageVariant } from '../page-scenario';
 
-const ALL_VARIANTS: PageVariant[] = ['desktop', 'desktop-dark', 'phone', 'small-de'];
+const ALL_VARIANTS: PageVariant[] = ['desktop', 'desktop-dark', 'tablet', 'phone', 'small-de'];
 const SIZE_VARIANTS: PageVariant[] = ['desktop', 'small-de'];
 
 /** The ids of the sample places are not stable, so their pages are reached by a search. */
