@@ -30,13 +30,19 @@ export function rankMatches(
   matches: CatalogPlace[],
   query: string,
 ): CatalogPlace[] {
-  const sortedMatches = matches.toSorted((a, b) => scoreCompleteness(b) - scoreCompleteness(a));
-  if (query === '') return sortedMatches;
-
   const normalizedQuery = normalizeSearchText(query);
-  const titleEntries = catalog.searchIndex.filter(({ title }) => title.includes(normalizedQuery));
+  const titleEntries = query
+    ? catalog.searchIndex.filter(({ title }) => title.includes(normalizedQuery))
+    : [];
   const titleMatches = new Set(titleEntries.map((entry) => entry.place));
-  return sortedMatches.sort((a, b) => Number(titleMatches.has(b)) - Number(titleMatches.has(a)));
+  return matches
+    .map((place) => ({
+      place,
+      titleScore: Number(titleMatches.has(place)),
+      score: scoreCompleteness(place),
+    }))
+    .sort((a, b) => b.titleScore - a.titleScore || b.score - a.score)
+    .map(({ place }) => place);
 }
 
 /**
