@@ -35,7 +35,9 @@ body {
 }
 
 h1 {
-  font-size: clamp(var(--font-title), 4vw, var(--font-display));
+  font-size: clamp(1.5rem, 1rem + 2.8vw, var(--font-display));
+  hyphens: auto;
+  hyphenate-limit-chars: 16;
   line-height: 1.15;
 }
 
