@@ -24,10 +24,14 @@ body {
 
 [role='checkbox'],
 [role='radiogroup'],
+[role='searchbox'],
+[aria-live] [role='heading'],
 [style*='Jersey25'] {
   text-size-adjust: min(var(--text-scale, 100%), 130%);
 }
 
+[role='contentinfo'],
+[data-testid='base-map'] ~ *,
 [style*='material-community'] {
   text-size-adjust: 100%;
 }

@@ -38,6 +38,20 @@ describe('Map', () => {
     await expect.poll(() => handle.count(), POLL_OPTIONS).toBe(0);
   });
 
+  it('keeps the card of a long press after the release', async () => {
+    const { page } = await openPhone();
+    const lookAroundButton = page.getByRole('button', { name: 'Look around from here' });
+    await page.mouse.move(60, 200);
+    await page.mouse.down();
+    await lookAroundButton.waitFor();
+
+    await page.mouse.up();
+    await lookAroundButton.click();
+
+    const heading = page.getByRole('heading', { name: /Look around/ });
+    await expect.poll(() => heading.count(), POLL_OPTIONS).toBe(1);
+  });
+
   it('draws the stored tiles after a restart without a connection', async () => {
     const phone = await openPhone();
     await phone.setOffline(true);

@@ -11,7 +11,7 @@ export function MapAttribution(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View style={styles.label}>
+    <View role="contentinfo" style={styles.label}>
       <AppText variant="micro" color="textSecondary" allowFontScaling={false} style={styles.text}>
         {t('settings.about.osmCredit')}
       </AppText>

@@ -11,7 +11,7 @@ import { ZOOMS } from '../constants';
 import type { MapFocus, MapPadding, MapViewport } from '../types';
 
 /** Keeps a fitted pin clear of the screen's edge and of the buttons beside it. */
-const FIT_MARGINS = { horizontal: 72, vertical: 40 };
+const FIT_MARGINS = { horizontal: 92, vertical: 40 };
 const MIN_FIT_LENGTH = 48;
 
 export interface MercatorBox {

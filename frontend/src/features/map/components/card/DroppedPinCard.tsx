@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { CONTROL_HEIGHT, SPACING } from '@/constants/theme';
+import { CONTROL_HEIGHT, MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import { CategoryIcon } from '@/features/places';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { DROPPED_PIN_LOOK } from '../../constants';
@@ -17,7 +17,7 @@ export function DroppedPinCard({ coordinate }: { coordinate: Coordinate }): Reac
       <View style={styles.row}>
         <CategoryIcon category={DROPPED_PIN_LOOK} size={CONTROL_HEIGHT} />
         <View style={styles.texts}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('map.droppedPin')}
           </AppText>
           <AppText variant="small" color="textSecondary">

@@ -25,6 +25,7 @@ export function PlaceCard({ place }: { place: CatalogPlace }): ReactElement {
         <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
         <View style={styles.texts}>
           <AppText
+            role="heading"
             variant="heading"
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}

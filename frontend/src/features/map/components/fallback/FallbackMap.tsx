@@ -12,6 +12,9 @@ import { FallbackRoute } from './FallbackRoute';
 import { GridLayer } from './GridLayer';
 import { TileLayer } from './TileLayer';
 
+/** Without this handler, a `Pressable` reports the release of a long press as a press. */
+const ignoreLongPress = (): void => undefined;
+
 /** A map of ordinary views: the offline package's tiles, or a plain grid without them. */
 export function FallbackMap({
   panBounds,
@@ -25,7 +28,13 @@ export function FallbackMap({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.map}>
-        <Pressable testID="base-map" accessible={false} onPress={onPress} style={styles.baseMap}>
+        <Pressable
+          testID="base-map"
+          accessible={false}
+          onPress={onPress}
+          onLongPress={ignoreLongPress}
+          style={styles.baseMap}
+        >
           {tileUrlTemplate === null ? (
             <GridLayer camera={camera} size={size} color={colors.building} />
           ) : (
