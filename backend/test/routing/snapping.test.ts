@@ -70,6 +70,14 @@ it('ends beside a pond that surrounds the destination', () => {
   expect(town.getRouteLine('0,0', '100,10')).toBe('0,0 100,0');
 });
 
+it('ends on the street outside a fenced yard', () => {
+  const town = new RouteTown()
+    .addFootway('0,0 200,0')
+    .addWay('50,5 150,5 150,90 50,90 50,5', { barrier: 'fence' });
+
+  expect(town.getRouteLine('0,0', '100,60')).toBe('0,0 100,0');
+});
+
 it('reports no route to the middle of a lake', () => {
   const town = new RouteTown()
     .addFootway('0,0 200,0')

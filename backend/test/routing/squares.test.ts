@@ -60,6 +60,22 @@ it.each([
   expect(town.getRoute(from, to).points).toHaveLength(expectedPointCount);
 });
 
+it('walks straight to a position on a square that has a building', () => {
+  const town = buildApproaches()
+    .addWay(OUTLINE, SQUARE_TAGS)
+    .addWay(CENTRAL_BLOCK, { building: 'church' });
+
+  expect(town.getRoute('-50,0', '64,10').points).toHaveLength(3);
+});
+
+it('takes no shortcut through a building on a square', () => {
+  const town = buildApproaches()
+    .addWay(OUTLINE, SQUARE_TAGS)
+    .addWay(CENTRAL_BLOCK, { building: 'church' });
+
+  expect(town.getRouteLine('-50,0', '75,45')).toMatch(/ \d+,0 7\d,4\d$/);
+});
+
 it('takes no shortcut through a hole between positions inside a square', () => {
   const town = buildApproaches().addMultipolygon(
     { outer: OUTLINE, inner: CENTRAL_BLOCK },

@@ -17,8 +17,8 @@ function encodePolylineSet({ offsets, coordinates, spatialIndex }: PolylineSet):
 function decodePolylineSet(readSection: () => ArrayBuffer): PolylineSet {
   const offsets = new Uint32Array(readSection());
   const coordinates = new Float32Array(readSection());
-  const indexData = readSection();
-  const spatialIndex = indexData.byteLength > 0 ? Flatbush.from(indexData) : null;
+  const indexBytes = new Uint8Array(readSection());
+  const spatialIndex = indexBytes.length > 0 ? Flatbush.from(indexBytes.buffer) : null;
   return { offsets, coordinates, spatialIndex };
 }
 
@@ -37,6 +37,7 @@ export function encodeWalkingGraph(graph: WalkingGraph): Uint8Array {
     graph.landmarkDistancesM,
     ...encodePolylineSet(graph.edgeLines),
     ...encodePolylineSet(graph.obstacles),
+    ...encodePolylineSet(graph.squareStructures),
   ]);
 }
 
@@ -60,5 +61,6 @@ export function decodeWalkingGraph(bytes: Uint8Array): WalkingGraph {
     landmarkDistancesM: new Uint16Array(readSection()),
     edgeLines: decodePolylineSet(readSection),
     obstacles: decodePolylineSet(readSection),
+    squareStructures: decodePolylineSet(readSection),
   };
 }

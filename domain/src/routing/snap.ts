@@ -13,8 +13,8 @@ import { EDGE_FLAGS, hasEdgeFlag, type WalkingGraph } from './walking-graph';
 const SEARCH_RADII_M = [25, 80, 300];
 /** Farther from its centre line, a position is beside a bridge and not on it. */
 const MAX_BRIDGE_DISTANCE_M = 20;
-/** A statue in a pond or a fenced ruin is visited from a way within this distance. */
-const MAX_ADJACENT_DISTANCE_M = 20;
+/** A statue in a pond, a marina or a fenced yard is visited from a way within this distance. */
+const MAX_ADJACENT_DISTANCE_M = 80;
 
 /** The point at which a position joins the network. */
 export interface Snap extends PolylineProjection {
@@ -37,7 +37,7 @@ function createSnap(graph: WalkingGraph, { index: edge, projection }: NearbyPoly
 
 /**
  * Finds the nearest edge without `excludedFlags` that one can walk straight to from `position`.
- * Where obstacles surround `position`, it is an edge right beside them.
+ * Where obstacles surround `position`, it is the nearest edge outside them.
  */
 export function snapToNetwork(
   graph: WalkingGraph,

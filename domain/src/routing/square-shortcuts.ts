@@ -8,24 +8,26 @@ const MIN_OUTLINE_DISTANCE_M = 0.5;
 
 function isOutline(graph: WalkingGraph, edge: number): boolean {
   return (
-    hasEdgeFlag(graph, edge, EDGE_FLAGS.square) &&
-    !hasEdgeFlag(graph, edge, EDGE_FLAGS.openCrossing)
+    hasEdgeFlag(graph, edge, EDGE_FLAGS.square) && !hasEdgeFlag(graph, edge, EDGE_FLAGS.crossing)
   );
 }
 
-function startsInsideOpenSquare(graph: WalkingGraph, { arcs, start }: Path): boolean {
-  if (!hasEdgeFlag(graph, arcs[0] >> 1, EDGE_FLAGS.openCrossing)) return false;
+function startsInsideSquare(graph: WalkingGraph, { arcs, start }: Path): boolean {
+  if (!hasEdgeFlag(graph, arcs[0] >> 1, EDGE_FLAGS.crossing)) return false;
   const touchingEdges = findNearbyPolylines(graph.edgeLines, start.point, MIN_OUTLINE_DISTANCE_M);
   return !touchingEdges.some(({ index }) => isOutline(graph, index));
 }
 
 function isVisible(graph: WalkingGraph, from: PlanePoint, to: PlanePoint): boolean {
-  return !crossesAnyPolyline(graph.edgeLines, from, to, (edge) => isOutline(graph, edge));
+  return (
+    !crossesAnyPolyline(graph.squareStructures, from, to) &&
+    !crossesAnyPolyline(graph.edgeLines, from, to, (edge) => isOutline(graph, edge))
+  );
 }
 
 /** Leads from the start straight to the farthest vertex on its square that is in sight. */
 function straightenStart(graph: WalkingGraph, path: Path): Path {
-  if (!startsInsideOpenSquare(graph, path)) return path;
+  if (!startsInsideSquare(graph, path)) return path;
 
   let { arcs, start } = path;
   while (arcs.length > 2 && hasEdgeFlag(graph, arcs[1] >> 1, EDGE_FLAGS.square)) {
@@ -47,7 +49,7 @@ export function applySquareShortcuts(graph: WalkingGraph, path: Path): Path {
   const { arcs, start, end } = path;
   const isWithinSquare =
     arcs.every((arc) => hasEdgeFlag(graph, arc >> 1, EDGE_FLAGS.square)) &&
-    startsInsideOpenSquare(graph, path) &&
+    startsInsideSquare(graph, path) &&
     isVisible(graph, start.point, end.point);
   if (isWithinSquare) return { arcs: [arcs[0]], start, end: { ...start, point: end.point } };
 

@@ -18,8 +18,8 @@ export const EDGE_FLAGS = {
   enclosed: 16,
   /** Around or across a pedestrian area. */
   square: 32,
-  /** Across a square on which nothing stands in the way. */
-  openCrossing: 64,
+  /** Across a pedestrian area. */
+  crossing: 64,
 } as const;
 
 /**
@@ -49,6 +49,8 @@ export interface WalkingGraph extends Network, StreetNames {
   edgeLines: PolylineSet;
   /** Shores, walls and the like, which nobody crosses to reach an edge. */
   obstacles: PolylineSet;
+  /** The buildings, fountains and obstacles on and around squares, which no shortcut crosses. */
+  squareStructures: PolylineSet;
   /** The walking distance from vertex v to landmark l is at v × LANDMARK_COUNT + l. */
   landmarkDistancesM: Uint16Array;
 }

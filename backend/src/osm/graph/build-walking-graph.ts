@@ -4,10 +4,12 @@ import {
   createPlane,
   expandBounds,
   GRAPH_MARGIN_M,
+  type Plane,
   type PolylineSet,
   type WalkingGraph,
 } from '@lookabout/domain';
 import type { OsmExtract, OsmNode } from '../extract';
+import { createSpatialSearch } from '../spatial-index';
 import { createEdge } from './edges';
 import { flagStepFreeFragments, removeFragments } from './fragments';
 import { collectStreets, inheritStreetNames } from './inherit-street-names';
@@ -16,7 +18,7 @@ import { collectOutlines, isObstacle, isSolidStructure } from './obstacles';
 import { packNetwork, packStreetNames } from './pack-edges';
 import { packPolylines } from './pack-polylines';
 import { buildSquareCrossings } from './square-crossings';
-import { collectSquares } from './squares';
+import { collectSquares, type Square } from './squares';
 import { collectWayLines, findJunctions, splitLines, type WalkableLine } from './walkable-lines';
 
 function isNearTown(nodes: OsmNode[], bounds: Bounds): boolean {
@@ -33,30 +35,38 @@ function packOutlines(outlines: OsmNode[][], bounds: Bounds): PolylineSet {
   );
 }
 
-/** Returns the ways, the outlines of squares, and the lines across those squares. */
-function collectLines(extract: OsmExtract, bounds: Bounds): WalkableLine[] {
-  const squares = collectSquares(extract).filter(({ rings }) =>
-    rings.some((ring) => isNearTown(ring, bounds)),
+function collectSquareStructures(extract: OsmExtract, squares: Square[]): OsmNode[][] {
+  const searchSquares = createSpatialSearch(squares, ({ rings }) => rings.flat());
+  return collectOutlines(extract, (tags) => isObstacle(tags) || isSolidStructure(tags)).filter(
+    (nodes) => searchSquares(nodes, 0).length > 0,
   );
+}
+
+/** Returns the ways, the outlines of `squares`, and the lines across them. */
+function collectLines(
+  extract: OsmExtract,
+  squares: Square[],
+  structures: PolylineSet,
+  plane: Plane,
+): WalkableLine[] {
   const lines = [
     ...collectWayLines(extract),
     ...squares.flatMap(({ rings, tags }) => rings.map((nodes) => ({ nodes, tags }))),
   ];
   const junctions = findJunctions(lines);
-  const structures = packOutlines(
-    collectOutlines(extract, (tags) => isObstacle(tags) || isSolidStructure(tags)),
-    bounds,
-  );
-
   const crossings = squares.flatMap((square) =>
-    buildSquareCrossings(square, junctions, structures, createPlane(bounds)),
+    buildSquareCrossings(square, junctions, structures, plane),
   );
   return [...lines, ...crossings];
 }
 
 export function buildWalkingGraph(extract: OsmExtract, bounds: Bounds): WalkingGraph {
   const plane = createPlane(bounds);
-  const allEdges = splitLines(collectLines(extract, bounds))
+  const squares = collectSquares(extract).filter(({ rings }) =>
+    rings.some((ring) => isNearTown(ring, bounds)),
+  );
+  const squareStructures = packOutlines(collectSquareStructures(extract, squares), bounds);
+  const allEdges = splitLines(collectLines(extract, squares, squareStructures, plane))
     .filter(({ nodes }) => isNearTown(nodes, bounds))
     .map((line) => createEdge(line, plane));
   const connectedEdges = flagStepFreeFragments(removeFragments(allEdges));
@@ -69,5 +79,6 @@ export function buildWalkingGraph(extract: OsmExtract, bounds: Bounds): WalkingG
     landmarkDistancesM: buildLandmarkTable(network),
     edgeLines: packPolylines(edges.map(({ polyline }) => polyline)),
     obstacles: packOutlines(collectOutlines(extract, isObstacle), bounds),
+    squareStructures,
   };
 }

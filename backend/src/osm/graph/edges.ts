@@ -15,7 +15,7 @@ export interface Edge {
   flags: number;
 }
 
-function computeFlags({ nodes, tags, isOpenCrossing }: WalkableLine): number {
+function computeFlags({ nodes, tags, isCrossing }: WalkableLine): number {
   const isSteps = tags.highway === 'steps';
   const isStepFree =
     (!isSteps || tags['ramp:wheelchair'] === 'yes') &&
@@ -28,7 +28,7 @@ function computeFlags({ nodes, tags, isOpenCrossing }: WalkableLine): number {
   if ((tags.bridge ?? 'no') !== 'no') flags |= EDGE_FLAGS.bridge;
   if (isEnclosed) flags |= EDGE_FLAGS.enclosed;
   if (isArea(tags)) flags |= EDGE_FLAGS.square;
-  if (isOpenCrossing) flags |= EDGE_FLAGS.openCrossing;
+  if (isCrossing) flags |= EDGE_FLAGS.crossing;
   return flags;
 }
 

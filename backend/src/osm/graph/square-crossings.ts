@@ -96,10 +96,8 @@ export function buildSquareCrossings(
   const crossesSet = (set: PolylineSet, [from, to]: OsmNode[]): boolean =>
     crossesAnyPolyline(set, toPlanePoint(from), toPlanePoint(to));
 
-  const interiorPairs = pairWaypoints(findWaypoints(square, junctions)).filter(
-    (pair) => isCentroidInside(square, pair) && !crossesSet(outlines, pair),
-  );
-  const clearPairs = interiorPairs.filter((pair) => !crossesSet(structures, pair));
-  const isOpenCrossing = clearPairs.length === interiorPairs.length;
-  return clearPairs.map((nodes) => ({ nodes, tags: square.tags, isOpenCrossing }));
+  return pairWaypoints(findWaypoints(square, junctions))
+    .filter((pair) => isCentroidInside(square, pair))
+    .filter((pair) => !crossesSet(outlines, pair) && !crossesSet(structures, pair))
+    .map((nodes) => ({ nodes, tags: square.tags, isCrossing: true }));
 }

@@ -7,7 +7,7 @@ import { isPassableNode, isWalkableWay } from './walkable-ways';
 export interface WalkableLine {
   nodes: OsmNode[];
   tags: OsmTags;
-  isOpenCrossing?: boolean;
+  isCrossing?: boolean;
 }
 
 export function collectWayLines(extract: OsmExtract): WalkableLine[] {

@@ -1,11 +1,10 @@
 import type { Coordinate, Place } from '@lookabout/domain';
+import { isHouseNumberFirst } from '../../core/country-conventions';
 import type { OsmExtract, OsmTags } from '../extract';
 import { getAreaRings, isInsideRings } from '../geometry';
-import { createSpatialSearch } from './spatial-index';
+import { createSpatialSearch } from '../spatial-index';
 
 type Address = Pick<Place, 'street' | 'postcode' | 'city'>;
-
-const NUMBER_FIRST_COUNTRY_CODES = new Set('AU CA FR GB IE IN LU MC NZ SG US ZA'.split(' '));
 
 function readAddressTag(tags: OsmTags, part: string): string | undefined {
   return (tags[`addr:${part}`] ?? tags[`contact:${part}`])?.trim();
@@ -19,7 +18,7 @@ function formatStreet(tags: OsmTags, countryCode: string): string {
   const streetName = readStreetName(tags) ?? '';
   const houseNumber = readAddressTag(tags, 'housenumber');
   if (!streetName || !houseNumber) return streetName;
-  return NUMBER_FIRST_COUNTRY_CODES.has(countryCode)
+  return isHouseNumberFirst(countryCode)
     ? `${houseNumber} ${streetName}`
     : `${streetName} ${houseNumber}`;
 }

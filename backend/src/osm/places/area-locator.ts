@@ -8,7 +8,7 @@ import {
 import type { OsmExtract, OsmNode } from '../extract';
 import { getWayLines } from '../geometry';
 import { isWalkableWay } from '../graph/walkable-ways';
-import { createSpatialSearch } from './spatial-index';
+import { createSpatialSearch } from '../spatial-index';
 
 const MAX_WAY_DISTANCE_M = 200;
 const OUTLINE_SAMPLE_STEP_M = 3;

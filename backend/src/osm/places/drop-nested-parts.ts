@@ -1,7 +1,7 @@
 import { isInsideRings } from '../geometry';
 import { getPlaceName } from './classify-tags';
 import type { PlaceCandidate } from './place-candidates';
-import { createSpatialSearch } from './spatial-index';
+import { createSpatialSearch } from '../spatial-index';
 import { createTagFilter } from './tag-filter';
 
 const canBePart = createTagFilter('leisure=garden|swimming_pool !wikidata !tourism');

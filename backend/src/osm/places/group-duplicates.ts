@@ -1,7 +1,7 @@
 import { normalizeSearchText, type BuiltInSubCategoryId } from '@lookabout/domain';
 import { getPlaceName } from './classify-tags';
 import { isPoint, type PlaceCandidate } from './place-candidates';
-import { createSpatialSearch } from './spatial-index';
+import { createSpatialSearch } from '../spatial-index';
 
 const STOP_CATEGORY_IDS = new Set<BuiltInSubCategoryId>(['station', 'tram-stop', 'bus-stop']);
 

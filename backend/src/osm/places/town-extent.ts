@@ -2,7 +2,7 @@ import { computeBounds, getBoundsCenter, type Bounds, type Coordinate } from '@l
 import type { OsmExtract } from '../extract';
 import { getWayLines } from '../geometry';
 import { roundCoordinate, type OsmPlace } from './extract-places';
-import { createSpatialSearch } from './spatial-index';
+import { createSpatialSearch } from '../spatial-index';
 
 const CENTER_RADIUS_M = 300;
 const CENTER_CATEGORY_IDS = new Set(['sights', 'food']);
