@@ -7,6 +7,7 @@ import {
 } from '@lookabout/domain';
 import { LimitExceededError } from '../core/errors';
 import type { ProgressListener } from '../core/progress';
+import { forEachInTimeSlices } from '../core/time-slices';
 import type { OsmExtract } from '../osm/extract';
 import { createBoxSearch, expandBox, mergeBoxes, scaleBox, type BoxSearch } from './boxes';
 import { collectLabelSources } from './labels/label-sources';
@@ -40,7 +41,12 @@ function listTileRanges(bounds: Bounds): TileRange[] {
   );
 }
 
-function checkTileCount(tileCount: number): void {
+function countTilesPerTheme(bounds: Bounds): number {
+  return listTileRanges(bounds).reduce((sum, range) => sum + countTiles(range), 0);
+}
+
+export function assertTileCount(bounds: Bounds): void {
+  const tileCount = countTilesPerTheme(bounds);
   if (tileCount <= MAX_TILES_PER_THEME) return;
   throw new LimitExceededError(
     `The area needs ${tileCount.toLocaleString('en')} map tiles, and the limit is ` +
@@ -69,10 +75,9 @@ export async function renderBaseMap(
   bounds: Bounds,
   onProgress: ProgressListener,
 ): Promise<BaseMap> {
+  assertTileCount(bounds);
   const ranges = listTileRanges(bounds);
-  const tileCountPerTheme = ranges.reduce((sum, range) => sum + countTiles(range), 0);
-  checkTileCount(tileCountPerTheme);
-  const totalCount = tileCountPerTheme * THEME_NAMES.length;
+  const totalCount = countTilesPerTheme(bounds) * THEME_NAMES.length;
   onProgress({ stage: PROGRESS_STAGE, completedCount: 0, totalCount });
 
   const mapBox = ranges.map(getMercatorBox).reduce(mergeBoxes);
@@ -84,11 +89,11 @@ export async function renderBaseMap(
   const tiles: Tile[] = [];
   for (const range of ranges) {
     const searchLabels = createBoxSearch(await layOutLabels(labelSources, features, range));
-    for (const address of listTileAddresses(range)) {
+    await forEachInTimeSlices(listTileAddresses(range), (address) => {
       const content = findTileContent(address, searchFeatures, searchLabels);
-      tiles.push(...(await Promise.all(renderers.map((renderTile) => renderTile(content)))));
+      tiles.push(...renderers.map((renderTile) => renderTile(content)));
       onProgress({ stage: PROGRESS_STAGE, completedCount: tiles.length, totalCount });
-    }
+    });
   }
   return { tiles };
 }
