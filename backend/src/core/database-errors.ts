@@ -6,7 +6,7 @@ const NETWORK_ERROR_CODE_PATTERN =
 const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57P)/;
 /** node-postgres gives these errors no code. */
 const OUTAGE_MESSAGE_PATTERN =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect|Query read timeout)/;
 
 /** Returns the driver's error in place of Drizzle's wrapper, whose message lists the query's parameters. */
 export function unwrapQueryError(error: Error): NodeJS.ErrnoException {

@@ -1,8 +1,11 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
+import { isDatabaseOutage } from './database-errors';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Exceeds the time for which the largest import holds the content lock. */
+const QUERY_TIMEOUT_MS = 60_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const COLUMN_CASING = 'snake_case';
 
@@ -15,6 +18,7 @@ function createPool(databaseUrl: string): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
@@ -31,9 +35,13 @@ export function connectDatabase(databaseUrl: string): Database {
   database.transaction = async (run, options) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client, casing: COLUMN_CASING }).transaction(run, options);
-    } finally {
+      const result = await drizzle({ client, casing: COLUMN_CASING }).transaction(run, options);
       client.release();
+      return result;
+    } catch (error) {
+      // After a timeout the transaction is still open, so that connection is closed.
+      client.release(isDatabaseOutage(error as Error));
+      throw error;
     }
   };
   return database;

@@ -1,8 +1,12 @@
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from './database';
 
+/** No attempt of a retryable job takes this long while its process runs. */
+const MAX_ATTEMPT_DURATION = '10 minutes';
+
 /** `jobs/registry.ts` has a handler for each name. */
-export type JobName = 'relay-feedback' | 'renew-special-hours' | 'import-osm-upload';
+export type JobName =
+  'relay-feedback' | 'renew-special-hours' | 'import-osm-upload' | 'unlock-abandoned-jobs';
 
 interface JobRequest {
   name: JobName;
@@ -28,5 +32,16 @@ export async function enqueueJob(
 export async function unlockJobs(executor: QueryExecutor, workerPoolIds: string[]): Promise<void> {
   await executor.execute(
     sql`select graphile_worker.force_unlock_workers(${sql.param(workerPoolIds)})`,
+  );
+}
+
+/** Releases the jobs of processes that were killed during an attempt. */
+export async function unlockAbandonedJobs(executor: QueryExecutor): Promise<void> {
+  const { rows } = await executor.execute<{ locked_by: string }>(sql`
+    select locked_by from graphile_worker.jobs
+    where max_attempts > 1 and locked_at < now() - ${MAX_ATTEMPT_DURATION}::interval`);
+  await unlockJobs(
+    executor,
+    rows.map((row) => row.locked_by),
   );
 }

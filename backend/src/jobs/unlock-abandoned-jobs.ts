@@ -1,0 +1,4 @@
+import { unlockAbandonedJobs } from '../core/job-queue';
+import type { JobHandler } from './job-handler';
+
+export const unlockAbandonedJobsJob: JobHandler = ({ database }) => unlockAbandonedJobs(database);
