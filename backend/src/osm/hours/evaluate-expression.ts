@@ -7,6 +7,7 @@ import {
   type TimeInterval,
 } from '@lookabout/domain';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
+import { hasAmbiguousWording } from './ambiguous-wording';
 import { compressDays, type DayHours } from './compress-days';
 import { runIsolated } from './run-isolated';
 
@@ -119,6 +120,7 @@ export function evaluateExpression(
   dates: string[],
 ): Schedule | null {
   if (expression.length > MAX_EXPRESSION_LENGTH) return null;
+  if (hasAmbiguousWording(expression, holidayRegion?.countryCode)) return null;
   try {
     return runIsolated(() => {
       const hours = new OpeningHours(expression, toLibraryLocation(holidayRegion));

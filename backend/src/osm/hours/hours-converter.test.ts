@@ -23,6 +23,7 @@ describe('weekly hours', () => {
     ['Fr 20:00-3:00', ['5 20:00-03:00']],
     ['Fr 18:00-01:00, Sa 18:00-03:00', ['5 18:00-01:00', '6 18:00-03:00']],
     ['Fr 06:00-24:00; Sa 00:00-24:00', ['5 06:00-24:00', '6 00:00-24:00']],
+    ['Di,Do 10-17', ['2 10:00-17:00', '4 10:00-17:00']],
     ['Mo 9am-5pm', ['1 09:00-17:00']],
   ])('converts %s', (expression, expectedRows) => {
     const { openingHours } = convertHours(expression);
@@ -111,6 +112,12 @@ describe('inexact expressions', () => {
     ['days without times', 'Mo-Fr'],
     ['a closing hour that may be in the afternoon', 'Mo-Fr 9:00-5:00'],
     ['a rule that cuts off the previous night', '19:00-02:00; Mo off'],
+    ['an opening hour that may be in the evening', 'Mon-Sat 6-11pm'],
+    ['a second interval after a semicolon', 'Mo-Fr 09:00-12:00; 14:00-18:00'],
+    ['a Spanish Sunday that is a German Thursday', 'Lu-Do 10:00-20:00'],
+    ['a Czech Saturday that is a German Sunday', 'Po-So 09:00-17:00'],
+    ['a French Tuesday that is an English month', 'Lun 09:00-12:00; Mar 10:00-18:00'],
+    ['only a state', 'open'],
     ['no opening at all', 'off'],
     ['an invalid time', 'Mo 06:60-16:30'],
     ['free text', 'Ask at the town hall'],
@@ -121,6 +128,12 @@ describe('inexact expressions', () => {
       specialHours: [],
       hoursText: expression,
     });
+  });
+
+  it('keeps the text of a German weekday in France', () => {
+    const hours = createHoursConverter({ countryCode: 'FR', region: null })('Sa-Di 10:00-18:00');
+
+    expect(hours.hoursText).toBe('Sa-Di 10:00-18:00');
   });
 
   it('logs no error for holidays without known dates', () => {
