@@ -33,8 +33,10 @@ export function formatRowsXml(rows: CellValue[][]): string {
     .join('');
 }
 
+/** Cells with `s="1"` have `numberFormat`. */
 export async function buildXlsxFile(
   rowsXmlBySheetName: Record<string, string>,
+  numberFormat = 'General',
 ): Promise<ImportFile> {
   const zip = new JSZip();
   const names = Object.keys(rowsXmlBySheetName);
@@ -52,6 +54,10 @@ export async function buildXlsxFile(
   zip.file(
     'xl/_rels/workbook.xml.rels',
     `<Relationships>${relationships.join('')}</Relationships>`,
+  );
+  zip.file(
+    'xl/styles.xml',
+    `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
   );
   for (const [name, rowsXml] of Object.entries(rowsXmlBySheetName)) {
     zip.file(

@@ -33,6 +33,12 @@ it('attaches photos in the order of the rows', async () => {
   ]);
 });
 
+it('accepts the URL of an OSM object', async () => {
+  const result = await importCsv('file,osm_id', 'red.png,https://www.openstreetmap.org/way/7');
+
+  expect(result).toMatchObject({ addedCount: 1 });
+});
+
 it('joins credit and licence', async () => {
   await importCsv('file,osm_id,credit,licence', 'red.png,way/7,Ada,CC BY 4.0');
 

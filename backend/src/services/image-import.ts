@@ -9,11 +9,12 @@ import { writeContent } from './content-transaction';
 import { readPhotoList, type PhotoListRow } from './photo-list';
 import { assertPhotoSize, processPhoto, type ProcessedPhoto } from './photo-processing';
 import { attachPhoto } from './place-images';
+import { findTown } from './town-settings';
 
 /** The size of the thread pool in which sharp runs. */
 const WORKER_COUNT = 4;
 
-export interface RowProblem {
+interface RowIssue {
   rowNumber: number;
   message: string;
 }
@@ -23,16 +24,16 @@ export interface ImageImportResult {
   /** Photos that their place already had. Their captions and credits are updated. */
   existingCount: number;
   /** Rows that name no published place. */
-  skippedRows: RowProblem[];
+  skippedRows: RowIssue[];
   /** Rows whose file is missing or refused. */
-  failedRows: RowProblem[];
+  failedRows: RowIssue[];
 }
 
 /** Sets the `placeId` of each row that names a published place, and skips the other rows. */
 async function resolvePlaces(
   database: Database,
   rows: PhotoListRow[],
-): Promise<{ resolvedRows: PhotoListRow[]; skippedRows: RowProblem[] }> {
+): Promise<{ resolvedRows: PhotoListRow[]; skippedRows: RowIssue[] }> {
   const placeRows = await database
     .select({ id: places.id, osmId: places.osmId })
     .from(places)
@@ -41,7 +42,7 @@ async function resolvePlaces(
   for (const { id, osmId } of placeRows) placeIdsByReference.set(id, id).set(osmId, id);
 
   const resolvedRows: PhotoListRow[] = [];
-  const skippedRows: RowProblem[] = [];
+  const skippedRows: RowIssue[] = [];
   for (const row of rows) {
     const reference = row.placeId || row.osmId;
     const placeId = placeIdsByReference.get(reference);
@@ -75,7 +76,9 @@ export async function importImages(
   csvPath: string,
   onProgress: ProgressListener,
 ): Promise<ImageImportResult> {
-  const { resolvedRows, skippedRows } = await resolvePlaces(database, await readPhotoList(csvPath));
+  const town = await findTown(database);
+  const listedRows = await readPhotoList(csvPath, town?.countryCode);
+  const { resolvedRows, skippedRows } = await resolvePlaces(database, listedRows);
   const result: ImageImportResult = {
     addedCount: 0,
     existingCount: 0,

@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { normalizeSearchText } from '@lookabout/domain';
 import { InvalidInputError } from '../core/errors';
+import { parseOsmId } from '../spreadsheets/cell-values';
 import { assertFileSize } from '../spreadsheets/limits';
 import { readCsv } from '../spreadsheets/read-csv';
 import type { ImageTexts } from './place-images';
@@ -23,10 +24,15 @@ function toColumnKey(header: string): string {
 }
 
 /** Reads the CSV file that assigns photos to places. */
-export async function readPhotoList(csvPath: string): Promise<PhotoListRow[]> {
+export async function readPhotoList(
+  csvPath: string,
+  countryCode?: string,
+): Promise<PhotoListRow[]> {
   assertFileSize((await stat(csvPath)).size);
-  const { headers, rows } = readCsv(await readFile(csvPath), (cell) =>
-    COLUMN_KEYS.includes(toColumnKey(cell)),
+  const { headers, rows } = readCsv(
+    await readFile(csvPath),
+    (cell) => COLUMN_KEYS.includes(toColumnKey(cell)),
+    countryCode,
   );
   const keys = headers.map(toColumnKey);
   if (!keys.includes('file') || !(keys.includes('osmid') || keys.includes('placeid'))) {
@@ -42,7 +48,7 @@ export async function readPhotoList(csvPath: string): Promise<PhotoListRow[]> {
     return {
       rowNumber,
       file: getCell('file').replaceAll('\\', '/'),
-      osmId: getCell('osmid').toLowerCase(),
+      osmId: parseOsmId(getCell('osmid')) ?? getCell('osmid'),
       placeId: getCell('placeid'),
       texts: {
         caption: getCell('caption') || undefined,

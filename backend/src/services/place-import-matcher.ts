@@ -9,6 +9,7 @@ import {
 import { parseOsmId } from '../spreadsheets/cell-values';
 import { readCoordinate } from '../spreadsheets/parse-coordinate-cells';
 import type { PlaceCells } from '../spreadsheets/place-cells';
+import type { PlaceRow } from '../spreadsheets/place-rows';
 import type { PlaceRecord } from './place-records';
 
 const MAX_MATCH_DISTANCE_M = 25;
@@ -16,13 +17,15 @@ const GRID_CELLS_PER_DEGREE = 500;
 /** Nearer to a pole, the match radius spans too many grid cells. */
 const MAX_MATCH_LATITUDE_DEG = 89;
 const GENERATED_ID_LENGTH = 20;
-
-/** Excludes plain numbers: they count the rows of one file, and would match another file's places. */
-const PLACE_ID_PATTERN = /^(?!\d+$)[a-z\d][\w-]{0,99}$/i;
+/** A renamed place keeps its position to within the rounding of a spreadsheet. */
+const MAX_UNMOVED_DISTANCE_M = 1;
+const PLACE_ID_PATTERN = /^[a-z\d][\w-]{0,99}$/i;
 
 export interface PlaceMatcher {
   /** Finds the place with the row's id or OSM id, else the nearest one with its name. */
-  findPlace: (cells: PlaceCells) => PlaceRecord | undefined;
+  findPlace: (row: PlaceRow) => PlaceRecord | undefined;
+  /** Returns an unused id for the place of a row that matches none. */
+  createPlaceId: (row: PlaceRow) => string;
   /** Lets later rows find a place that the import creates. */
   addPlace: (record: PlaceRecord) => void;
 }
@@ -31,20 +34,36 @@ function normalizeName(name: string): string {
   return normalizeSearchText(name) || name;
 }
 
-function listRowIds({ id = '', osmId = '' }: PlaceCells): string[] {
-  return [PLACE_ID_PATTERN.test(id) ? id : null, parseOsmId(osmId)].filter(
-    (rowId) => rowId !== null,
-  );
+function hashToId(text: string): string {
+  return createHash('sha256').update(text).digest('hex').slice(0, GENERATED_ID_LENGTH);
+}
+
+/** A place's id is part of its URL, so any other `id` cell is hashed. Empty without a cell. */
+function readPlaceId({ id = '' }: PlaceCells): string {
+  return id === '' || PLACE_ID_PATTERN.test(id) ? id : hashToId(id);
 }
 
 /** Equal rows get equal ids, so a row finds its place even after that was renamed or moved. */
-export function createPlaceId(cells: PlaceCells): string {
-  if (cells.id && PLACE_ID_PATTERN.test(cells.id)) return cells.id;
+function derivePlaceId(cells: PlaceCells): string {
   const { lat, lon } = readCoordinate(cells);
-  return createHash('sha256')
-    .update([cells.name, lat, lon, ...listRowIds(cells)].join())
-    .digest('hex')
-    .slice(0, GENERATED_ID_LENGTH);
+  return hashToId([cells.name, lat, lon, cells.osmId].join());
+}
+
+/** Unless an export wrote it, an id without letters may only count the rows of its file. */
+function hasSerialNumber({ cells, isExported }: PlaceRow): boolean {
+  return !isExported && /^\P{L}+$/u.test(cells.id ?? '');
+}
+
+function listUniqueIds(row: PlaceRow): string[] {
+  const placeId = hasSerialNumber(row) ? '' : readPlaceId(row.cells);
+  return [placeId, parseOsmId(row.cells.osmId ?? '') ?? ''].filter(Boolean);
+}
+
+/** Whether `cells` give both another name and another position than `record` has. */
+function describesOtherPlace(cells: PlaceCells, record: PlaceRecord): boolean {
+  if (cells.name === undefined || cells.lat === undefined) return false;
+  const isUnmoved = computeDistanceM(record, readCoordinate(cells)) <= MAX_UNMOVED_DISTANCE_M;
+  return !isUnmoved && normalizeName(cells.name) !== normalizeName(record.name);
 }
 
 /** Returns the keys of the grid cells within `radiusM` of `center`. Each name has its own grid. */
@@ -61,8 +80,8 @@ function listGridKeys(name: string, center: Coordinate, radiusM: number): string
   return keys;
 }
 
-export function createPlaceMatcher(storedRecords: PlaceRecord[], rows: PlaceCells[]): PlaceMatcher {
-  const idsInFile = new Set(rows.flatMap(listRowIds));
+export function createPlaceMatcher(storedRecords: PlaceRecord[], rows: PlaceRow[]): PlaceMatcher {
+  const idsInFile = new Set(rows.flatMap(listUniqueIds));
   const recordsById = new Map<string, PlaceRecord>();
   const recordsByGridKey = new Map<string, PlaceRecord[]>();
 
@@ -92,13 +111,31 @@ export function createPlaceMatcher(storedRecords: PlaceRecord[], rows: PlaceCell
       .at(0)?.record;
   };
 
-  const findPlace = (cells: PlaceCells): PlaceRecord | undefined =>
-    listRowIds(cells)
+  const findByUniqueIdOrName = (row: PlaceRow): PlaceRecord | undefined =>
+    listUniqueIds(row)
       .map((id) => recordsById.get(id))
       .find(Boolean) ??
-    findByName(cells) ??
-    recordsById.get(createPlaceId(cells));
+    findByName(row.cells) ??
+    recordsById.get(derivePlaceId(row.cells));
 
   storedRecords.forEach(addPlace);
-  return { findPlace, addPlace };
+  const matchedRecords = new Set(rows.filter(hasSerialNumber).map(findByUniqueIdOrName));
+
+  // A serial number must not overwrite a place of another file, or of a renumbered row.
+  const findBySerialNumber = ({ cells }: PlaceRow): PlaceRecord | undefined => {
+    const record = recordsById.get(readPlaceId(cells));
+    const isMatch = record && !matchedRecords.has(record) && !describesOtherPlace(cells, record);
+    return isMatch ? record : undefined;
+  };
+
+  const createPlaceId = ({ cells }: PlaceRow): string => {
+    const id = readPlaceId(cells);
+    return id && !recordsById.has(id) ? id : derivePlaceId(cells);
+  };
+
+  return {
+    findPlace: (row) => findByUniqueIdOrName(row) ?? findBySerialNumber(row),
+    createPlaceId,
+    addPlace,
+  };
 }

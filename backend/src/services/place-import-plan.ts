@@ -1,17 +1,17 @@
-import { setImmediate } from 'node:timers/promises';
 import { buildCategoryTree, type Category } from '@lookabout/domain';
 import type { QueryExecutor } from '../core/database';
 import { InvalidInputError } from '../core/errors';
+import { forEachInTimeSlices } from '../core/time-slices';
 import { createHoursConverter } from '../osm/hours/hours-converter';
 import { isBusinessCategory } from '../osm/places/place-details';
 import { createCategoryLookup } from '../spreadsheets/category-lookup';
 import { parseOsmId } from '../spreadsheets/cell-values';
 import { parsePlaceRow, type RowContext } from '../spreadsheets/parse-place-row';
-import type { CellIssue } from '../spreadsheets/parsed-cells';
+import { createExcerpt, type CellIssue } from '../spreadsheets/parsed-cells';
 import type { PlaceRow } from '../spreadsheets/place-rows';
 import { listAvailableCategories } from './category-records';
 import { applyOperatorEdit, type PlaceEdit } from './operator-edits';
-import { createPlaceId, createPlaceMatcher } from './place-import-matcher';
+import { createPlaceMatcher, type PlaceMatcher } from './place-import-matcher';
 import {
   createPlaceRecord,
   listChangedFields,
@@ -22,8 +22,6 @@ import {
 import { findTown } from './town-settings';
 
 const DEFAULT_CATEGORY_ID = 'sights';
-/** The server answers other requests between batches. */
-const BATCH_ROW_COUNT = 200;
 
 const SURPLUS_CELLS_MESSAGE =
   'This row has more cells than the header. Put text that contains the separator in quotation marks.';
@@ -35,6 +33,8 @@ export interface ImportContext extends RowContext {
   defaultCategory: Category;
   businessCategoryIds: Set<string>;
 }
+
+type PlanningContext = ImportContext & Pick<PlaceMatcher, 'createPlaceId'>;
 
 export interface PlannedRow extends PlaceRow {
   /** Null for a new place. */
@@ -76,15 +76,11 @@ export async function loadImportContext(
 }
 
 /** Returns the defaults to which the `edit` of a new place is applied; the edit has the coordinate. */
-function createBaseRecord(
-  { cells }: PlaceRow,
-  edit: PlaceEdit,
-  context: ImportContext,
-): PlaceRecord {
+function createBaseRecord(row: PlaceRow, edit: PlaceEdit, context: PlanningContext): PlaceRecord {
   const categoryId = context.defaultCategory.id;
   return createPlaceRecord({
-    id: createPlaceId(cells),
-    osmId: parseOsmId(cells.osmId ?? ''),
+    id: context.createPlaceId(row),
+    osmId: parseOsmId(row.cells.osmId ?? ''),
     categoryId,
     isBusiness: context.businessCategoryIds.has(edit.categoryId ?? categoryId),
     lat: 0,
@@ -96,14 +92,25 @@ function rejectRow(row: PlaceRow, errors: CellIssue[]): PlannedRow {
   return { ...row, storedRecord: null, record: null, errors, warnings: [] };
 }
 
+/** A file without positions can only update places, so an id that matches none is the fault. */
+function checkUnknownId({ cells }: PlaceRow): CellIssue[] {
+  const field = cells.osmId ? 'osmId' : 'id';
+  const id = cells[field];
+  if (!id || cells.lat !== undefined || cells.lon !== undefined) return [];
+  const message = `No place in the guide has the ID "${createExcerpt(id)}". Correct it, or add a latitude and a longitude to create the place.`;
+  return [{ field, message }];
+}
+
 function planRow(
   row: PlaceRow,
   storedRecord: PlaceRecord | null,
-  context: ImportContext,
+  context: PlanningContext,
 ): PlannedRow {
   if (row.hasSurplusCells) return rejectRow(row, [{ field: null, message: SURPLUS_CELLS_MESSAGE }]);
   if (storedRecord?.deleted)
     return rejectRow(row, [{ field: 'name', message: DELETED_PLACE_MESSAGE }]);
+  const idErrors = storedRecord ? [] : checkUnknownId(row);
+  if (idErrors.length > 0) return rejectRow(row, idErrors);
 
   const { edit, errors, warnings } = parsePlaceRow(row, storedRecord, context);
   if (errors.length > 0) return rejectRow(row, errors);
@@ -124,7 +131,7 @@ function planRow(
 function planRepeatedRow(
   row: PlaceRow,
   earlierRow: PlannedRow,
-  context: ImportContext,
+  context: PlanningContext,
 ): PlannedRow {
   const { storedRecord, record } = planRow(row, earlierRow.record, context);
   const message = `This is the same place as row ${earlierRow.rowNumber}`;
@@ -137,16 +144,17 @@ function planRepeatedRow(
   return { ...row, storedRecord, record: storedRecord, errors: [], warnings };
 }
 
-export async function planRows(rows: PlaceRow[], context: ImportContext): Promise<PlannedRow[]> {
-  const matcher = createPlaceMatcher(
-    context.storedRecords,
-    rows.map((row) => row.cells),
-  );
+export async function planRows(
+  rows: PlaceRow[],
+  importContext: ImportContext,
+): Promise<PlannedRow[]> {
+  const matcher = createPlaceMatcher(importContext.storedRecords, rows);
+  const context = { ...importContext, createPlaceId: matcher.createPlaceId };
   const rowsByPlaceId = new Map<string, PlannedRow>();
   const plannedRows: PlannedRow[] = [];
 
-  for (const row of rows) {
-    const match = matcher.findPlace(row.cells) ?? null;
+  await forEachInTimeSlices(rows, (row) => {
+    const match = matcher.findPlace(row) ?? null;
     const earlierRow = match && rowsByPlaceId.get(match.id);
     const plannedRow = earlierRow
       ? planRepeatedRow(row, earlierRow, context)
@@ -155,7 +163,6 @@ export async function planRows(rows: PlaceRow[], context: ImportContext): Promis
     if (plannedRow.record && !earlierRow) rowsByPlaceId.set(plannedRow.record.id, plannedRow);
     if (plannedRow.record && !match) matcher.addPlace(plannedRow.record);
     plannedRows.push(plannedRow);
-    if (plannedRows.length % BATCH_ROW_COUNT === 0) await setImmediate();
-  }
+  });
   return plannedRows;
 }

@@ -5,9 +5,11 @@ import type {
   ImportRowStatus,
   PlaceImportReport,
 } from '@lookabout/domain';
+import { DEFAULT_CODE_PAGE } from '../core/country-conventions';
 import type { Column } from '../spreadsheets/column-mapping';
 import { createExcerpt, type CellIssue } from '../spreadsheets/parsed-cells';
 import { EXPORT_FIELDS, formatPlaceCells } from '../spreadsheets/place-cells';
+import type { Table } from '../spreadsheets/table';
 import type { ImportContext, PlannedRow } from './place-import-plan';
 
 const SAMPLE_VALUE_COUNT = 3;
@@ -16,10 +18,10 @@ const MAX_LISTED_CATEGORY_COUNT = 10;
 /** The replacement character, or UTF-8 that was once read as Windows-1252 ("Ã¼"). */
 const DAMAGED_TEXT_PATTERN = /\ufffd|Ã[\u00a1-\u00bfŸ]/;
 
-export interface FileLayout {
+export interface PlaceFile {
+  table: Table;
   columns: Column[];
   mapping: ColumnMapping;
-  sheetName?: string;
 }
 
 function listChanges({ storedRecord, record }: PlannedRow): ImportRow['changes'] {
@@ -59,11 +61,19 @@ function describeRows(rowNumbers: number[]): string {
     : `${rowNumbers.length} rows, first in row ${first}`;
 }
 
-function checkSheets({ sheetName }: FileLayout): CellIssue[] {
+function checkSheets({ sheetName }: Table): CellIssue[] {
   if (sheetName === undefined) return [];
   return [
     { field: null, message: `The workbook has several sheets. Only "${sheetName}" is read.` },
   ];
+}
+
+function checkEncoding({ encoding, rows }: Table, { countryCode }: ImportContext): CellIssue[] {
+  if (countryCode || encoding !== DEFAULT_CODE_PAGE) return [];
+  const sampleCell = rows.flatMap(({ cells }) => cells).find((cell) => /\P{ASCII}/u.test(cell));
+  if (!sampleCell) return [];
+  const message = `The file is read as Western European text: "${createExcerpt(sampleCell)}". If these letters are wrong, set the town's country first, or save the file as "CSV UTF-8".`;
+  return [{ field: null, message }];
 }
 
 function checkDamagedText(rows: PlannedRow[]): CellIssue[] {
@@ -87,6 +97,16 @@ function checkCategories(rows: PlannedRow[], context: ImportContext): CellIssue[
   return [{ field: 'category', message }];
 }
 
+function checkTakenIds(rows: PlannedRow[]): CellIssue[] {
+  const rowNumbers = rows
+    .filter(({ cells }) => /^\d+$/.test(cells.id ?? ''))
+    .filter(({ cells, storedRecord, record }) => !storedRecord && record && record.id !== cells.id)
+    .map((row) => row.rowNumber);
+  if (rowNumbers.length === 0) return [];
+  const message = `Other places in the guide already have these ID numbers (${describeRows(rowNumbers)}). They stay as they are, and the rows add new places.`;
+  return [{ field: 'id', message }];
+}
+
 function checkRemovedValues(rows: ImportRow[]): CellIssue[] {
   const rowNumbers = rows
     .filter(({ changes }) => changes.some(({ after }) => after === ''))
@@ -101,7 +121,7 @@ function listRowIssues(rows: PlannedRow[], kind: 'errors' | 'warnings'): ImportI
 }
 
 export function createImportReport(
-  layout: FileLayout,
+  { table, columns, mapping }: PlaceFile,
   plannedRows: PlannedRow[],
   context: ImportContext,
 ): PlaceImportReport {
@@ -110,18 +130,20 @@ export function createImportReport(
   for (const { status } of rows) counts[status] += 1;
 
   const fileWarnings = [
-    ...checkSheets(layout),
+    ...checkSheets(table),
+    ...checkEncoding(table, context),
     ...checkDamagedText(plannedRows),
     ...checkCategories(plannedRows, context),
+    ...checkTakenIds(plannedRows),
     ...checkRemovedValues(rows),
   ].map((issue) => ({ row: null, ...issue }));
 
   return {
-    columns: layout.columns.map(({ header, values }) => ({
+    columns: columns.map(({ header, values }) => ({
       header,
       sampleValues: [...new Set(values)].slice(0, SAMPLE_VALUE_COUNT).map(createExcerpt),
     })),
-    mapping: layout.mapping,
+    mapping,
     defaultCategoryId: context.defaultCategory.id,
     counts,
     rows,

@@ -1,11 +1,18 @@
+import iconv from 'iconv-lite';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildCsvFile, buildGeoJsonFile } from '../../test/import-files';
 import { setUpDatabase } from '../../test/scoped-fixtures';
 import { storePlaces } from '../../test/store-places';
 import type { Database } from '../core/database';
-import { getCurrentRevision } from './content-transaction';
+import { getCurrentRevision, writeContent } from './content-transaction';
 import { importPlaces, previewPlaceImport } from './place-import';
 import { loadPlaceRecords } from './place-records';
+import { saveTown } from './town-settings';
+
+const CZECH_FILE = {
+  name: 'places.csv',
+  bytes: iconv.encode('name,lat,lon\nPetřín,50.08,14.39', 'windows-1250'),
+};
 
 let database: Database;
 
@@ -51,6 +58,7 @@ describe('previewPlaceImport', () => {
   it.each([
     ['id', ['id,name', 'place-1,City Museum']],
     ['OSM id', ['osm_id,name', 'way/7,City Museum']],
+    ['OSM id in the id column', ['id,name', 'way/7,City Museum']],
     ['normalized name 22 m away', ['name,lat,lon', 'TOWN-MUSÉUM,49.4098,8.71']],
   ])('matches a place by %s', async (_criterion, lines) => {
     await storePlaces(database, { osmId: 'way/7' });
@@ -110,6 +118,21 @@ describe('previewPlaceImport', () => {
     const { warnings } = await previewLines(`id,${header}`, `place-1,${cell}`);
 
     expect(warnings).toMatchObject([{ row: null, message: expect.stringContaining(message) }]);
+  });
+
+  it.each([
+    ['osm_id', 'way/8', 'osmId'],
+    ['id', 'place-9', 'id'],
+  ])('names an unknown %s', async (header, id, field) => {
+    const { errors } = await previewLines(`${header},description`, `${id},Built in 1820`);
+
+    expect(errors).toEqual([{ row: 2, field, message: expect.stringContaining(`the ID "${id}"`) }]);
+  });
+
+  it('quotes text whose code page is unknown without a town', async () => {
+    const { report } = await previewPlaceImport(database, CZECH_FILE);
+
+    expect(report.warnings).toMatchObject([{ message: expect.stringContaining('"Petøín"') }]);
   });
 
   it('refuses an unknown default category', async () => {
@@ -193,10 +216,11 @@ describe('importPlaces', () => {
     ]);
   });
 
-  it('does not match the row numbers of two files', async () => {
-    await importLines('id,name,lat,lon', '1,Mill,49.41,8.71');
+  it("reads a file in the code page of the town's country", async () => {
+    const town = { name: 'Praha', timeZone: 'Europe/Prague', countryCode: 'CZ' };
+    await writeContent(database, (change) => saveTown(change, town));
 
-    expect(await importLines('id,name,lat,lon', '1,Tower,49.42,8.72')).toHaveLength(2);
+    expect((await importPlaces(database, CZECH_FILE)).records).toMatchObject([{ name: 'Petřín' }]);
   });
 
   it('does not revive a deleted place', async () => {
@@ -205,5 +229,57 @@ describe('importPlaces', () => {
     expect(await importLines('name,lat,lon', 'Town Museum,49.41,8.71')).toMatchObject([
       { deleted: true },
     ]);
+  });
+});
+
+describe("the operator's own ids", () => {
+  const HEADER = 'id,name,lat,lon';
+
+  it.each(['M-1', 'POI 1/a'])('rename and move the place %s', async (id) => {
+    await importLines(HEADER, `${id},Mill,49.41,8.71`);
+
+    expect(await importLines(HEADER, `${id},Tower,49.42,8.72`)).toMatchObject([{ name: 'Tower' }]);
+  });
+
+  it.each([
+    ['rename', [HEADER, '101,Old Mill,49.41,8.71'], { name: 'Old Mill' }],
+    ['move', [HEADER, '101,Mill,49.42,8.71'], { lat: 49.42 }],
+    ['complete', ['id,city', '101,Ulm'], { city: 'Ulm' }],
+  ])('%s a numbered place', async (_action, lines, expectedFields) => {
+    await importLines(HEADER, '101,Mill,49.41,8.71');
+
+    expect(await importLines(...lines)).toMatchObject([{ id: '101', ...expectedFields }]);
+  });
+
+  it.each(['1,Tower,49.42,8.72', '1,Tower,,'])(
+    "do not overwrite another file's place with %s",
+    async (line) => {
+      const [mill] = await importLines(HEADER, '1,Mill,49.41,8.71');
+
+      expect(await importLines(HEADER, line)).toContainEqual(mill);
+    },
+  );
+
+  it('get a warning when another place has the number', async () => {
+    await importLines(HEADER, '1,Mill,49.41,8.71');
+
+    const { warnings } = await previewLines(HEADER, '1,Tower,49.42,8.72');
+
+    expect(warnings).toMatchObject([{ row: null, field: 'id' }]);
+  });
+
+  it('add the place of a taken number only once', async () => {
+    await importLines(HEADER, '1,Mill,49.41,8.71');
+    await importLines(HEADER, '1,Tower,49.42,8.72');
+
+    expect(await importLines(HEADER, '1,Tower,49.42,8.72')).toHaveLength(2);
+  });
+
+  it('move no place when the rows are renumbered', async () => {
+    await importLines(HEADER, '1,Kiosk,49.41,8.71');
+
+    const { rows } = await previewLines(HEADER, '1,Kiosk,49.42,8.72', '2,Kiosk,49.41,8.71');
+
+    expect(rows).toMatchObject([{ status: 'new' }, { status: 'unchanged' }]);
   });
 });

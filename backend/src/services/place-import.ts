@@ -5,12 +5,12 @@ import { listColumns, suggestMapping } from '../spreadsheets/column-mapping';
 import { isPlaceHeader } from '../spreadsheets/header-matching';
 import { readPlaceRows } from '../spreadsheets/place-rows';
 import { readTable, type ImportFile } from '../spreadsheets/read-table';
-import type { Table } from '../spreadsheets/table';
 import { ensureBuiltInCategories } from './category-records';
 import { writeContent } from './content-transaction';
 import { loadImportContext, planRows } from './place-import-plan';
-import { createImportReport, type FileLayout } from './place-import-report';
+import { createImportReport, type PlaceFile } from './place-import-report';
 import { savePlaceRecords, type PlaceRecord } from './place-records';
+import { findTown } from './town-settings';
 
 export interface PlaceImportResult {
   report: PlaceImportReport;
@@ -18,16 +18,17 @@ export interface PlaceImportResult {
   records: PlaceRecord[];
 }
 
-interface PlaceFile extends FileLayout {
-  table: Table;
-}
-
-async function readPlaceFile(file: ImportFile, options: PlaceImportOptions): Promise<PlaceFile> {
-  const table = await readTable(file, isPlaceHeader);
+async function readPlaceFile(
+  database: Database,
+  file: ImportFile,
+  options: PlaceImportOptions,
+): Promise<PlaceFile> {
+  const town = await findTown(database);
+  const table = await readTable(file, isPlaceHeader, town?.countryCode);
   const columns = listColumns(table);
   const mapping = suggestMapping(columns, options.mapping);
   if (table.rows.length === 0) throw new InvalidInputError('The file has no rows with places.');
-  return { columns, mapping, sheetName: table.sheetName, table };
+  return { columns, mapping, table };
 }
 
 async function planImport(
@@ -50,7 +51,7 @@ export async function previewPlaceImport(
   file: ImportFile,
   options: PlaceImportOptions = {},
 ): Promise<PlaceImportResult> {
-  return planImport(database, await readPlaceFile(file, options), options);
+  return planImport(database, await readPlaceFile(database, file, options), options);
 }
 
 /** Stores the accepted rows of `file` in one content version. Rejected rows do not prevent that. */
@@ -59,7 +60,7 @@ export async function importPlaces(
   file: ImportFile,
   options: PlaceImportOptions = {},
 ): Promise<PlaceImportResult> {
-  const placeFile = await readPlaceFile(file, options);
+  const placeFile = await readPlaceFile(database, file, options);
   return writeContent(database, async (change) => {
     const { report, records } = await planImport(change.transaction, placeFile, options);
     const changedIds = new Set(

@@ -1,4 +1,5 @@
 import { normalizeSearchText, type WheelchairAccess } from '@lookabout/domain';
+import { hasFiveDigitPostcodes } from '../core/country-conventions';
 
 const YES_PATTERN = /^(yes|y|true|1|x|ja|j|wahr|oui|vrai|si|sim|verdadero|vero|tak|有|可)$/;
 const NO_PATTERN = /^(no|n|false|0|nein|falsch|non|faux|nao|nee|falso|nie|無|不可)$/;
@@ -7,9 +8,6 @@ const LIMITED_PATTERN =
 
 const OSM_ID_PATTERN = /^(?:https?:\/\/[\w.]+\/)?(node|way|relation|[nwr])[/ ]?(\d{1,15})$/;
 const OSM_TYPES = ['node', 'way', 'relation'];
-
-/** Countries whose postcodes have five digits and can start with 0. */
-const FIVE_DIGIT_POSTCODE_COUNTRIES = 'DE ES FI FR IT KR LT MX MY TR UA US'.split(' ');
 
 export function parseYesOrNo(text: string): boolean | undefined {
   const word = normalizeSearchText(text);
@@ -41,6 +39,5 @@ export function splitList(text: string): string[] {
 /** Undoes what spreadsheet programs do to a postcode that they take for a number. */
 export function restorePostcode(text: string, countryCode: string | null): string {
   const postcode = text.replace(/^(\d+)[.,]00?$/, '$1');
-  const hasFiveDigits = FIVE_DIGIT_POSTCODE_COUNTRIES.includes(countryCode ?? '');
-  return hasFiveDigits && /^\d{4}$/.test(postcode) ? `0${postcode}` : postcode;
+  return hasFiveDigitPostcodes(countryCode) && /^\d{4}$/.test(postcode) ? `0${postcode}` : postcode;
 }

@@ -17,7 +17,7 @@ describe('parseDegrees', () => {
     expect(parseDegrees(text)).toBe(expectedDegrees);
   });
 
-  it.each(['', 'about 49', '0x10', '49.410.600', '4 9', "49°75'", 'Infinity'])(
+  it.each(['', 'about 49', '0x10', '49.410.600', '4 9', "49°75'", 'Infinity', '3.7 O'])(
     'returns NaN for %j',
     (text) => {
       expect(parseDegrees(text)).toBeNaN();

@@ -3,9 +3,9 @@ const MINUTES_PER_DEGREE = 60;
 const SECONDS_PER_MINUTE = 60;
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(E[+-]?\d+)?$/;
-/** Applies to NFKC in upper case, which turns º into O and ″ into ′′. */
+/** Applies to NFKC, which turns ″ into ′′. "O" is excluded: it is east in German, west in French. */
 const SEXAGESIMAL_PATTERN =
-  /^(?<prefix>[NSEW-]?)(?<degrees>[\d.]+)(?:[°O](?:(?<minutes>[\d.]+)['′’](?:(?<seconds>[\d.]+)(?:["”]|['′]{2})?)?)?)?(?<suffix>[NSEW]?)$/;
+  /^(?<prefix>[NSEW-]?)(?<degrees>[\d.]+)(?:°(?:(?<minutes>[\d.]+)['′’](?:(?<seconds>[\d.]+)(?:["”]|['′]{2})?)?)?)?(?<suffix>[NSEW]?)$/;
 const WKT_POINT_PATTERN = /^(?:SRID=4326;)?(?:MULTI)?POINT ?Z? ?\(+ ?(?<lon>\S+) +(?<lat>[^\s)]+)/i;
 
 /** In the order in which they are tried; a comma may also be a decimal comma. */
@@ -23,6 +23,7 @@ const PAIR_SEPARATORS = [
 export function parseDegrees(text: string): number {
   if (text.length > MAX_TEXT_LENGTH || /\d\s+\d/.test(text)) return NaN;
   const compactText = text
+    .replace('º', '°')
     .normalize('NFKC')
     .replace(/\s/g, '')
     .replace(/[−–]/, '-')

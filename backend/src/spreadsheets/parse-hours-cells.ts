@@ -8,7 +8,7 @@ const SCHEDULE_FIELDS = ['weeklyHours', 'specialHours', 'hoursText'] as const;
 const UNUSED_CELL_MESSAGE = `This cell is not used while ${EXPORT_HEADERS.hours} is filled in. Change or empty that cell.`;
 
 /** In OSM syntax "10:00-18:00" includes Sundays; in a list typed by hand it rarely does. */
-const TIMES_WITHOUT_DAYS_PATTERN = /^([\d\s.:,;&–-]|h|uhr|[ap]m|and|und|to|bis)+$/i;
+const TIMES_WITHOUT_DAYS_PATTERN = /^([^\p{L}/]|h|uhr|[ap]m|and|und|et|y|to|bis|[aà])+$/iu;
 
 function convertExpression(
   expression: string,

@@ -87,9 +87,12 @@ describe('parsePlaceRow', () => {
     });
   });
 
-  it.each(['By appointment', 'Mo-Fr', '10:00-18:00'])('keeps the hours %j as text', (hours) => {
-    expect(parseCells({ hours }).edit).toMatchObject({ openingHours: [], hoursText: hours });
-  });
+  it.each(['By appointment', 'Mo-Fr', '10:00-18:00', '10:00～18:00', '10h à 18h'])(
+    'keeps the hours %j as text',
+    (hours) => {
+      expect(parseCells({ hours }).edit).toMatchObject({ openingHours: [], hoursText: hours });
+    },
+  );
 
   it('keeps entered special hours when the weekly hours change', () => {
     const { edit } = parseCells({ hours: 'Mo 09:00-18:00' }, { specialHours: [CLOSURE] });

@@ -4,15 +4,13 @@ import {
   type ColumnMapping,
   type ImportField,
 } from '@lookabout/domain';
+import { isHouseNumberFirst } from '../core/country-conventions';
 import { cleanText } from './clean-text';
 import { isLongitudeFirst, splitCoordinatePair } from './coordinates';
 import { hasExportHeaders, type PlaceCells } from './place-cells';
 import type { Table } from './table';
 
 const MULTILINE_FIELDS: ImportField[] = ['description', 'keywords', 'hours', 'hoursText'];
-
-/** Countries that write "12 High Street". Until the town has a country, the column order decides. */
-const NUMBER_FIRST_COUNTRIES = 'AU CA FR GB IE IN LU MC MY NZ PH SG US ZA'.split(' ');
 
 type MappedCells = Partial<Record<ImportField, string>>;
 
@@ -48,11 +46,16 @@ function composeStreet(
   };
 }
 
+/** Overpass writes "way/123" as the id of a feature. */
+function composeIds({ id, osmId }: MappedCells): PlaceCells {
+  return !osmId && /^(node|way|relation)\/\d+$/.test(id ?? '') ? { id: undefined, osmId: id } : {};
+}
+
 function composeCoordinate(
   { lat, lon, coordinates }: MappedCells,
   isLonFirst: boolean,
 ): PlaceCells {
-  if (!coordinates || (lat && lon)) return {};
+  if (coordinates === undefined || (lat && lon)) return {};
   return splitCoordinatePair(coordinates, isLonFirst) ?? { lat: coordinates, lon: '' };
 }
 
@@ -99,12 +102,13 @@ export function readPlaceRows(
   );
   const isExport = hasExportHeaders(headers);
   const isNumberFirst = countryCode
-    ? NUMBER_FIRST_COUNTRIES.includes(countryCode)
+    ? isHouseNumberFirst(countryCode)
     : getColumnIndex('houseNumber') < getColumnIndex('street');
   const isLonFirst = isLongitudeFirst(mapping.coordinates ?? '');
 
   const composeCells = (cells: MappedCells): PlaceCells => ({
     ...cells,
+    ...composeIds(cells),
     ...composeCoordinate(cells, isLonFirst),
     ...composeStreet(cells, isNumberFirst),
     ...composeCredit(cells),

@@ -48,8 +48,14 @@ function parseRows(text: string, delimiter: string): TableRow[] {
 }
 
 /** The header is the row in which `isKnownHeader` accepts the most cells. */
-export function readCsv(bytes: Buffer, isKnownHeader: HeaderPredicate): Table {
+export function readCsv(
+  bytes: Buffer,
+  isKnownHeader: HeaderPredicate,
+  countryCode: string | null = null,
+): Table {
   assertFileSize(bytes.length);
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
-  return createTable(parseRows(text, detectDelimiter(text, isKnownHeader)), isKnownHeader);
+  const { text, encoding } = decodeText(bytes, countryCode);
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const rows = parseRows(normalizedText, detectDelimiter(normalizedText, isKnownHeader));
+  return { ...createTable(rows, isKnownHeader), encoding };
 }

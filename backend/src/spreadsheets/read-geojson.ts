@@ -67,8 +67,9 @@ function getProperties({ id, properties }: Feature): Map<string, unknown> {
 }
 
 /** Returns one row a feature: the centre of its geometry, then its properties. */
-export function readGeoJson(bytes: Buffer): Table {
-  const features = parseFeatures(decodeText(bytes)).map((feature) => ({
+export function readGeoJson(bytes: Buffer, countryCode: string | null = null): Table {
+  const { text, encoding } = decodeText(bytes, countryCode);
+  const features = parseFeatures(text).map((feature) => ({
     center: computeCenter(feature),
     properties: getProperties(feature),
   }));
@@ -76,6 +77,7 @@ export function readGeoJson(bytes: Buffer): Table {
   assertColumnCount(keys.length);
 
   return {
+    encoding,
     headers: createUniqueHeaders([GEOMETRY_HEADERS.lat, GEOMETRY_HEADERS.lon, ...keys]),
     rows: features.map(({ center, properties }, index) => ({
       rowNumber: index + 1,

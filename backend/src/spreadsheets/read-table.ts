@@ -15,6 +15,7 @@ export interface ImportFile {
 export async function readTable(
   { name, bytes }: ImportFile,
   isKnownHeader: HeaderPredicate,
+  countryCode: string | null = null,
 ): Promise<Table> {
   if (bytes.length === 0) throw new InvalidInputError('The file is empty.');
   assertFileSize(bytes.length);
@@ -23,12 +24,12 @@ export async function readTable(
     case '.csv':
     case '.tsv':
     case '.txt':
-      return readCsv(bytes, isKnownHeader);
+      return readCsv(bytes, isKnownHeader, countryCode);
     case '.xlsx':
       return await readXlsx(bytes, isKnownHeader);
     case '.geojson':
     case '.json':
-      return readGeoJson(bytes);
+      return readGeoJson(bytes, countryCode);
     default:
       throw new InvalidInputError(
         `"${name}" cannot be imported. Save it as .csv, .xlsx or .geojson.`,

@@ -22,6 +22,20 @@ describe('readXlsx', () => {
     });
   });
 
+  it.each([
+    ['00000', '01067'],
+    ['00\\-000', '01-067'],
+    ['000', '1067'],
+    ['0.00', '1067'],
+  ])('reads 1067 in the number format %s as %s', async (numberFormat, expectedCell) => {
+    const rowXml = '<row r="5"><c r="A5"><v>7</v></c><c r="C5" s="1"><v>1067</v></c></row>';
+    const { bytes } = await buildXlsxFile({ Places: PLACES_XML + rowXml }, numberFormat);
+
+    const { rows } = await readXlsx(bytes, isPlaceHeader);
+
+    expect(rows[1].cells).toEqual(['7', '', expectedCell]);
+  });
+
   it('selects the sheet that holds places', async () => {
     const table = await readSheets({ Cover: formatRowsXml([['Read me']]), Places: PLACES_XML });
 

@@ -1,3 +1,4 @@
+import JSZip from 'jszip';
 import readWorkbook, { type Sheet } from 'read-excel-file/node';
 import { DomainError, InvalidInputError } from '../core/errors';
 import { formatCell } from './format-cell';
@@ -9,12 +10,22 @@ import {
   type Table,
   type TableRow,
 } from './table';
+import { applyDigitFormats } from './xlsx-digit-formats';
 import { assertWorkbookSize } from './xlsx-limits';
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
-    await assertWorkbookSize(bytes);
-    return await readWorkbook(bytes);
+    const workbook = await JSZip.loadAsync(bytes);
+    await assertWorkbookSize(workbook);
+    await applyDigitFormats(workbook);
+    // With their own compression method, unchanged entries are copied without being inflated.
+    return await readWorkbook(
+      await workbook.generateAsync({
+        type: 'nodebuffer',
+        compression: 'DEFLATE',
+        compressionOptions: { level: 1 },
+      }),
+    );
   } catch (error) {
     if (error instanceof DomainError) throw error;
     throw new InvalidInputError(

@@ -18,6 +18,8 @@ export interface Table {
   rows: TableRow[];
   /** Set when the table is one of several in a workbook. */
   sheetName?: string;
+  /** Set for a text file. */
+  encoding?: string;
 }
 
 export type HeaderPredicate = (cell: string) => boolean;

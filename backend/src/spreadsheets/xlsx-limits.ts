@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import JSZip from 'jszip';
+import type JSZip from 'jszip';
 import { LimitExceededError } from '../core/errors';
 import { assertColumnCount, assertRowCount } from './limits';
 import { HEADER_SEARCH_ROW_COUNT } from './table';
@@ -48,10 +48,9 @@ function assertSheetSize(sheetXml: string): void {
  * read-excel-file inflates every XML entry and allocates rows × columns cells, so a small file
  * could exhaust the memory.
  */
-export async function assertWorkbookSize(bytes: Buffer): Promise<void> {
-  const zip = await JSZip.loadAsync(bytes);
+export async function assertWorkbookSize(workbook: JSZip): Promise<void> {
   let remainingByteSize = MAX_INFLATED_SIZE_MB * 1024 * 1024;
-  for (const entry of zip.file(/\.(xml|rels)$/)) {
+  for (const entry of workbook.file(/\.(xml|rels)$/)) {
     const content = await inflateEntry(entry, remainingByteSize);
     remainingByteSize -= content.length;
     if (content.includes('sheetData')) assertSheetSize(content.toString('latin1'));
