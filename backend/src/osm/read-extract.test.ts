@@ -19,14 +19,15 @@ function encodeBlock(type: string, message: number[]): number[] {
   return [0, 0, 0, header.length, ...header, ...blob];
 }
 
-/** Returns a PBF file with one untagged node at 0, 0. */
-function buildPbf(nodeId: number): Buffer {
+function encodeNodeBlock(nodeId: number): number[] {
   const stringTable = encodeField(1, encodeField(1, []));
   const nodeGroup = encodeField(2, encodeField(1, encodeField(1, nodeId * 2)));
-  return Buffer.from([
-    ...encodeBlock('OSMHeader', []),
-    ...encodeBlock('OSMData', [...stringTable, ...nodeGroup]),
-  ]);
+  return encodeBlock('OSMData', [...stringTable, ...nodeGroup]);
+}
+
+/** Returns a PBF file with untagged nodes at 0, 0. */
+function buildPbf(...nodeIds: number[]): Buffer {
+  return Buffer.from([...encodeBlock('OSMHeader', []), ...nodeIds.flatMap(encodeNodeBlock)]);
 }
 
 async function readContent(content: string | Buffer) {
@@ -82,12 +83,18 @@ describe('invalid files', () => {
   it.each([
     ['an empty file', '', 'empty'],
     ['truncated PBF', buildPbf(7).subarray(0, -3), 'truncated'],
+    ['PBF that ends after its node blocks', buildPbf(...Array(30).keys()), 'truncated'],
     ['corrupt PBF', Buffer.concat([buildPbf(7).subarray(0, -8), Buffer.alloc(8, 255)]), 'corrupt'],
     ['truncated XML', '<osm><node id="1" lat="1" lon="2"/>', 'unclosed tag'],
     [
       'an aborted Overpass query',
       '<osm><node id="1" lat="1" lon="2"/><remark>runtime error</remark></osm>',
       'Overpass',
+    ],
+    [
+      'ways without their nodes',
+      '<osm><node id="1" lat="1" lon="2"/><way id="1"><nd ref="8"/><nd ref="9"/></way></osm>',
+      'lacks the nodes of its ways',
     ],
     ['a web page', '<html></html>', 'no nodes'],
     ['a spreadsheet', 'name,lat,lon', '"town.osm" cannot be read'],

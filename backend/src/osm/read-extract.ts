@@ -4,6 +4,7 @@ import { basename } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { DomainError, InvalidInputError, LimitExceededError } from '../core/errors';
 import type { OsmExtract } from './extract';
+import { getWayLines } from './geometry';
 import { readPbfExtract } from './read-pbf-extract';
 import { readXmlExtract } from './read-xml-extract';
 
@@ -28,6 +29,10 @@ async function parseExtract(filePath: string): Promise<OsmExtract> {
   }
   const extract = await read(filePath);
   if (extract.nodes.size === 0) throw new Error('it has no nodes');
+  const ways = [...extract.ways.values()];
+  if (ways.length > 0 && ways.every((way) => getWayLines(extract, way).length === 0)) {
+    throw new Error('it lacks the nodes of its ways');
+  }
   return extract;
 }
 

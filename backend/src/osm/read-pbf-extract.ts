@@ -20,6 +20,9 @@ type PbfHeader = { type: undefined };
 /** Shared by the untagged nodes, which are most of an extract. */
 const EMPTY_TAGS: OsmTags = Object.freeze({});
 
+/** Mappers leave a few untagged elements behind. */
+const MAX_ORPHAN_COUNT = 20;
+
 /** `OSMTransform` throws inside stream callbacks, where no caller can catch the error. */
 class PbfParser extends OSMTransform {
   override _transform(chunk: Buffer, encoding: BufferEncoding, callback: TransformCallback): void {
@@ -53,6 +56,20 @@ function toOsmElement(element: PbfElement): OsmElement {
   }
 }
 
+/**
+ * PBF has no end marker, and stores nodes, then ways, then relations. A file that ends at an
+ * earlier block has no relations, and untagged elements that are part of nothing.
+ */
+function isTruncated({ nodes, ways, relations }: OsmExtract): boolean {
+  if (relations.size > 0) return false;
+  const wayNodeIds = new Set([...ways.values()].flatMap((way) => way.nodeIds));
+  const unreferencedNodes = [...nodes.values()].filter((node) => !wayNodeIds.has(node.id));
+  const orphans = [...unreferencedNodes, ...ways.values()].filter(
+    ({ tags }) => Object.keys(tags).length === 0,
+  );
+  return orphans.length > MAX_ORPHAN_COUNT;
+}
+
 export async function readPbfExtract(filePath: string): Promise<OsmExtract> {
   const extract = createExtract();
   const addBlocks = async (blocks: AsyncIterable<(PbfElement | PbfHeader)[]>): Promise<void> => {
@@ -63,5 +80,6 @@ export async function readPbfExtract(filePath: string): Promise<OsmExtract> {
     }
   };
   await pipeline(createReadStream(filePath), new PbfParser(), addBlocks);
+  if (isTruncated(extract)) throw new Error('the file is truncated, or its relations were removed');
   return extract;
 }

@@ -93,6 +93,18 @@ describe('first import', () => {
     expect(await runImport({ bounds: null })).toMatchObject({ createdCount: 1 });
   });
 
+  it('completes a place that the operator added instead of repeating it', async () => {
+    const { lat, lon } = cafeNode;
+    await storePlaces(database, { name: 'LINDEN', lat, lon, editedFields: ['name'] });
+
+    await runImport();
+
+    expect(await loadPlaceRecords(database)).toMatchObject([
+      { id: 'place-1', name: 'LINDEN', osmId: 'node/1', openingHours: [{ weekday: 1 }] },
+      { name: 'Mill' },
+    ]);
+  });
+
   it('stores nothing when the bounds hold no place', async () => {
     await expect(runImport({ bounds: { west: 49, south: 8, east: 50, north: 9 } })).rejects.toThrow(
       'no places within the bounds',
@@ -114,6 +126,14 @@ describe('later import', () => {
       unchangedCount: 2,
     });
     expect(await getCurrentRevision(database)).toMatchObject({ version: 1 });
+  });
+
+  it('keeps the region when none is given', async () => {
+    await runImport({ region: 'BW' });
+
+    await runImport();
+
+    expect(await findTown(database)).toMatchObject({ region: 'BW' });
   });
 
   it('updates the fields that the operator has not edited', async () => {

@@ -1,4 +1,4 @@
-import type { Bounds } from '@lookabout/domain';
+import type { Bounds, OsmImportResult } from '@lookabout/domain';
 import type { Database } from '../core/database';
 import { InvalidInputError } from '../core/errors';
 import type { ProgressListener } from '../core/progress';
@@ -6,12 +6,12 @@ import { getHolidayWarning } from '../osm/hours/hours-converter';
 import { extractPlaces } from '../osm/places/extract-places';
 import { computeDefaultBounds, computeTownCenter } from '../osm/places/town-extent';
 import { readExtract } from '../osm/read-extract';
-import { renderBaseMap } from '../tiles/render-base-map';
+import { assertTileCount, renderBaseMap } from '../tiles/render-base-map';
 import { writeContent } from './content-transaction';
-import { storeOsmPlaces, type OsmPlaceCounts } from './osm-places';
+import { storeOsmPlaces } from './osm-places';
 import { replaceArchives } from './package-archives';
 import { storeBaseMap } from './tile-storage';
-import { saveTown } from './town-settings';
+import { findTown, saveTown } from './town-settings';
 import { buildGraphArchive } from './walking-graph';
 
 export interface OsmImportOptions {
@@ -21,6 +21,7 @@ export interface OsmImportOptions {
   timeZone: string;
   /** ISO 3166-1 alpha-2, upper case. */
   countryCode: string;
+  /** Defaults to the stored region. */
   region?: string | null;
   /** Defaults to the extent of the buildings. */
   bounds?: Bounds | null;
@@ -28,8 +29,9 @@ export interface OsmImportOptions {
   skipTiles?: boolean;
 }
 
-export interface OsmImportResult extends OsmPlaceCounts {
-  holidayWarning: string | null;
+async function findStoredRegion(database: Database, countryCode: string): Promise<string | null> {
+  const town = await findTown(database);
+  return town?.countryCode === countryCode ? town.region : null;
 }
 
 /** Imports the town of an extract in one transaction; after a failure nothing has changed. */
@@ -38,13 +40,15 @@ export async function importOsmExtract(
   options: OsmImportOptions,
   onProgress: ProgressListener,
 ): Promise<OsmImportResult> {
-  const { filePath, name, timeZone, countryCode, region = null } = options;
+  const { filePath, name, timeZone, countryCode } = options;
+  const region = options.region ?? (await findStoredRegion(database, countryCode));
   const reportStage = (stage: string): void =>
     onProgress({ stage, completedCount: 0, totalCount: 1 });
 
   reportStage('Reading the extract');
   const extract = await readExtract(filePath);
   const bounds = options.bounds ?? computeDefaultBounds(extract);
+  if (!options.skipTiles) assertTileCount(bounds);
 
   reportStage('Finding places');
   const places = await extractPlaces(extract, bounds, { countryCode, region });

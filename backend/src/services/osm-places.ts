@@ -1,4 +1,9 @@
-import { computeDistanceM, groupBy, normalizeSearchText } from '@lookabout/domain';
+import {
+  computeDistanceM,
+  groupBy,
+  normalizeSearchText,
+  type OsmPlaceCounts,
+} from '@lookabout/domain';
 import type { OsmPlace } from '../osm/places/extract-places';
 import { ensureBuiltInCategories } from './category-records';
 import type { ContentChange } from './content-transaction';
@@ -12,16 +17,6 @@ import {
 
 /** A place moves less than this when mappers replace its node with a building. */
 const MAX_REMAPPING_DISTANCE_M = 50;
-
-export interface OsmPlaceCounts {
-  createdCount: number;
-  updatedCount: number;
-  unchangedCount: number;
-  /** Places of the extract that the operator has deleted. They stay deleted. */
-  skippedCount: number;
-  /** Stored places that the extract does not hold. They stay published, listed for review. */
-  missingCount: number;
-}
 
 /** Turns "way/254154168" into "osm-way-254154168". */
 function toPlaceId(osmId: string): string {
@@ -44,34 +39,36 @@ function matchByOsmId(
   });
 }
 
-function getRemappingKey({ categoryId, name }: Pick<PlaceRecord, 'categoryId' | 'name'>): string {
-  return `${categoryId} ${normalizeSearchText(name)}`;
+/** A place that the operator added is recognized by its name alone: its category is their choice. */
+function isSamePlace(record: PlaceRecord, { fields }: OsmPlace): boolean {
+  const isAddedByOperator = record.osmId === null && record.name !== '';
+  return (
+    (isAddedByOperator || record.categoryId === fields.categoryId) &&
+    computeDistanceM(record, fields) <= MAX_REMAPPING_DISTANCE_M
+  );
 }
 
 /** Returns the record of each of `places`: the stored one with its new OSM fields, or a new one. */
 function mergePlaces(places: OsmPlace[], storedRecords: PlaceRecord[]): PlaceRecord[] {
   const idMatches = matchByOsmId(places, storedRecords);
   const matchedRecords = new Set(idMatches);
-  const recordsByKey = groupBy(
-    storedRecords.filter((record) => record.osmId !== null),
-    getRemappingKey,
-  );
-  const findRemappedRecord = ({ fields }: OsmPlace): PlaceRecord | undefined =>
-    recordsByKey
-      .get(getRemappingKey(fields))
-      ?.find(
-        (record) =>
-          !matchedRecords.has(record) &&
-          computeDistanceM(record, fields) <= MAX_REMAPPING_DISTANCE_M,
-      );
+  const recordsByName = groupBy(storedRecords, ({ name }) => normalizeSearchText(name));
+  const findByName = (place: OsmPlace): PlaceRecord | undefined =>
+    recordsByName
+      .get(normalizeSearchText(place.fields.name))
+      ?.find((record) => !matchedRecords.has(record) && isSamePlace(record, place));
 
   return places.map((place, index) => {
-    const storedRecord = idMatches[index] ?? findRemappedRecord(place);
-    matchedRecords.add(storedRecord);
     const [osmId] = place.osmIds;
-    return storedRecord
-      ? { ...applyOsmFields(storedRecord, place.fields), isMissingFromExtract: false }
-      : createPlaceRecord({ id: toPlaceId(osmId), osmId, ...place.fields });
+    const storedRecord = idMatches[index] ?? findByName(place);
+    if (!storedRecord) return createPlaceRecord({ id: toPlaceId(osmId), osmId, ...place.fields });
+
+    matchedRecords.add(storedRecord);
+    return {
+      ...applyOsmFields(storedRecord, place.fields),
+      osmId: storedRecord.osmId ?? osmId,
+      isMissingFromExtract: false,
+    };
   });
 }
 

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { MAX_PHOTO_BYTE_SIZE } from '@lookabout/domain';
 import sharp, { type Sharp } from 'sharp';
 import { expect, it } from 'vitest';
 import { buildImage, buildPng } from '../../test/photo-builder';
-import { MAX_PHOTO_BYTE_SIZE, processPhoto } from './photo-processing';
+import { processPhoto } from './photo-processing';
 
 async function processImage(image: Sharp) {
   return processPhoto(await image.toBuffer(), 'tower.jpg');

@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
+import { MAX_PHOTO_BYTE_SIZE, MAX_PHOTO_SIZE_MB } from '@lookabout/domain';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { DomainError, InvalidInputError, LimitExceededError } from '../core/errors';
 
-const MAX_PHOTO_SIZE_MB = 25;
-export const MAX_PHOTO_BYTE_SIZE = MAX_PHOTO_SIZE_MB * 1_000_000;
 const MAX_PHOTO_MEGAPIXELS = 100;
 const MAX_PHOTO_PIXEL_COUNT = MAX_PHOTO_MEGAPIXELS * 1_000_000;
 /** sharp reports AVIF as "heif". SVG is left out: its rendering time has no bound. */

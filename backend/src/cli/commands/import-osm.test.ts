@@ -12,13 +12,14 @@ async function importContent(content: string, ...extraArguments: string[]) {
   return runCli(url, ['import-osm', filePath, ...TOWN_ARGUMENTS, ...extraArguments]);
 }
 
-it('prints the place counts', async () => {
+it('prints the place counts and the default bounds', async () => {
   const builder = new ExtractBuilder();
   builder.addNode([0, 0], { amenity: 'toilets' });
 
   expect(await importContent(builder.toXml(), '--skip-tiles')).toMatchObject({
     exitCode: 0,
     stdout: 'Places: 1 new, 0 changed, 0 unchanged.\n',
+    stderr: expect.stringContaining('span 8.71,49.41,8.71,49.41'),
   });
 });
 

@@ -1,14 +1,16 @@
-import type { Bounds } from '@lookabout/domain';
-import { Command, InvalidArgumentError } from 'commander';
-import type { z } from 'zod';
 import {
   boundsTextSchema,
   countryCodeSchema,
   timeZoneSchema,
   townNameSchema,
-} from '../../schemas/osm-import';
-import { importOsmExtract, type OsmImportResult } from '../../services/osm-import';
+  type Bounds,
+  type OsmImportResult,
+} from '@lookabout/domain';
+import { Command } from 'commander';
+import { importOsmExtract } from '../../services/osm-import';
+import { getTown } from '../../services/town-settings';
 import { resolveCallerPath } from '../caller-path';
+import { createOptionParser } from '../option-parser';
 import { createProgressPrinter } from '../progress-printer';
 import { withDatabase } from '../with-database';
 
@@ -21,14 +23,6 @@ interface CommandOptions {
   skipTiles?: boolean;
 }
 
-function createOptionParser<Value>(schema: z.ZodType<Value>): (text: string) => Value {
-  return (text) => {
-    const result = schema.safeParse(text);
-    if (!result.success) throw new InvalidArgumentError(`${result.error.issues[0].message}.`);
-    return result.data;
-  };
-}
-
 function printResult(result: OsmImportResult): void {
   const { createdCount, updatedCount, unchangedCount, skippedCount, missingCount } = result;
   console.log(`Places: ${createdCount} new, ${updatedCount} changed, ${unchangedCount} unchanged.`);
@@ -36,6 +30,21 @@ function printResult(result: OsmImportResult): void {
   if (missingCount > 0)
     console.log(`No longer in the extract, listed for review in the console: ${missingCount}.`);
   if (result.holidayWarning) console.error(result.holidayWarning);
+}
+
+function printDefaultBounds({ west, south, east, north }: Bounds): void {
+  console.error(
+    `The buildings span ${west},${south},${east},${north}. Pass --bounds to include places beyond them.`,
+  );
+}
+
+function runImport(filePath: string, { country, ...options }: CommandOptions): Promise<void> {
+  return withDatabase(async (database) => {
+    const importOptions = { filePath, countryCode: country, ...options };
+    printResult(await importOsmExtract(database, importOptions, createProgressPrinter()));
+    const { bounds } = await getTown(database);
+    if (bounds && !options.bounds) printDefaultBounds(bounds);
+  });
 }
 
 export const importOsmCommand = new Command('import-osm')
@@ -55,9 +64,4 @@ export const importOsmCommand = new Command('import-osm')
     createOptionParser(boundsTextSchema),
   )
   .option('--skip-tiles', 'keep the current base map; walking routes are still built')
-  .action(async (filePath: string, { country: countryCode, ...options }: CommandOptions) => {
-    const result = await withDatabase((database) =>
-      importOsmExtract(database, { filePath, countryCode, ...options }, createProgressPrinter()),
-    );
-    printResult(result);
-  });
+  .action(runImport);
