@@ -32,7 +32,10 @@ export default defineConfig({
         },
       },
       { test: { name: 'browser', include: ['dev/test/browser/**/*.test.ts'], ...BROWSER_OPTIONS } },
-      { test: { name: 'real-data', include: ['dev/test/real-data/*.test.ts'], ...LONG_TIMEOUTS } },
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('frontend/src', import.meta.url)) } },
+        test: { name: 'real-data', include: ['dev/test/real-data/*.test.ts'], ...LONG_TIMEOUTS },
+      },
       {
         test: {
           name: 'real-data-browser',

@@ -15,4 +15,6 @@ export const previewSystem: SystemAdapter = {
   shareText: (text) => describeSystemAction(`share: ${text}`),
   playHaptic: () => undefined,
   setKeepAwake: () => undefined,
+  // react-native-web always reports a screen reader.
+  isScreenReaderEnabled: () => Promise.resolve(false),
 };

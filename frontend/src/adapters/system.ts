@@ -6,6 +6,7 @@ export interface SystemAdapter {
   copyText: (text: string) => Promise<void>;
   playHaptic: () => void;
   setKeepAwake: (isEnabled: boolean) => void;
+  isScreenReaderEnabled: () => Promise<boolean>;
   /** ISO 639 codes, the most preferred first. */
   getLanguageCodes: () => string[];
 }

@@ -6,6 +6,7 @@ export function createFakeSystem(languageCodes = ['en']) {
     copyText: jest.fn(async (_text: string) => {}),
     playHaptic: jest.fn(),
     setKeepAwake: jest.fn(),
+    isScreenReaderEnabled: jest.fn(async () => false),
     getLanguageCodes: jest.fn(() => languageCodes),
   };
 }

@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { Share } from 'react-native';
+import { AccessibilityInfo, Share } from 'react-native';
 import { logRejection } from '@/services/logger';
 import type { SystemAdapter } from '../system';
 
@@ -21,5 +21,6 @@ export const deviceSystem: SystemAdapter = {
   playHaptic: () => logRejection('playHaptic', impactAsync(ImpactFeedbackStyle.Light)),
   setKeepAwake: (isEnabled) =>
     logRejection('setKeepAwake', isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
 };

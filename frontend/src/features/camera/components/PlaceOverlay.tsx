@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/contexts/adapters-context';
 import { PlaceListSheet, type CatalogPlace } from '@/features/places';
+import { useIsScreenReaderEnabled } from '../hooks/use-is-screen-reader-enabled';
 import { useOpenPlace } from '../hooks/use-open-place';
 import { useOverlayMetrics } from '../hooks/use-overlay-metrics';
 import { useOverlayView, type OverlayInput } from '../hooks/use-overlay-view';
@@ -14,6 +15,7 @@ import { Radar } from './controls/Radar';
 import { RadiusControl } from './controls/RadiusControl';
 import { GroupMarker } from './markers/GroupMarker';
 import { MarkerLayer } from './markers/MarkerLayer';
+import { ScreenReaderList } from './markers/ScreenReaderList';
 import { OverlayFrame } from './OverlayFrame';
 
 interface PlaceOverlayProps extends OverlayInput, OverlayFooterProps {
@@ -32,6 +34,7 @@ export function PlaceOverlay(props: PlaceOverlayProps): ReactElement {
   const { system } = useAdapters();
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const { metrics, layoutHandlers } = useOverlayMetrics();
   const { markers, view } = useOverlayView(props, metrics);
   const [listedPlaces, setListedPlaces] = useState<CatalogPlace[] | null>(null);
@@ -46,7 +49,7 @@ export function PlaceOverlay(props: PlaceOverlayProps): ReactElement {
     openPlace(place);
   };
 
-  const markerLayer = markerView && (
+  const markerLayer = markerView && !isScreenReaderEnabled && (
     <MarkerLayer markers={markerView.markers} pose={pose} metrics={metrics}>
       {listGroups(markerView.markers, metrics).map((group, index, groups) => (
         <GroupMarker
@@ -82,6 +85,7 @@ export function PlaceOverlay(props: PlaceOverlayProps): ReactElement {
       header={props.header}
       footer={footer}
     >
+      {markerView && isScreenReaderEnabled && <ScreenReaderList markers={markerView.markers} />}
       {origin && (
         <OverlayHint
           view={view}

@@ -1,6 +1,9 @@
 import {
   computeBearingDeg,
+  computeBounds,
   computeDistanceM,
+  containsCoordinate,
+  expandBounds,
   normalizeHeading,
   type Coordinate,
 } from '@lookabout/domain';
@@ -41,8 +44,10 @@ export function layoutMarkers(
   radiusM: number,
   rowLimits: RowLimits,
 ): Marker[] {
+  const radiusBounds = expandBounds(computeBounds([origin]), radiusM);
   const markers: Marker[] = [];
   for (const place of places) {
+    if (!containsCoordinate(radiusBounds, place)) continue;
     const distanceM = computeDistanceM(origin, place);
     if (distanceM > radiusM) continue;
     markers.push({ place, distanceM, bearingDeg: computeBearingDeg(origin, place), row: null });

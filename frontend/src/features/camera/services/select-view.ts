@@ -1,4 +1,4 @@
-import { computeAngleDifference } from '@lookabout/domain';
+import { computeAngleDifference, normalizeHeading } from '@lookabout/domain';
 import { FIELD_OF_VIEW_DEG, MAX_MARKER_COUNT } from '../constants';
 import type { Marker, OverlayView, Side, ViewPose, VisibleMarker } from '../types';
 
@@ -14,17 +14,26 @@ function getDirection(offsetDeg: number): VisibleMarker['direction'] {
   return Math.abs(offsetDeg) <= MAX_AHEAD_OFFSET_DEG ? 'ahead' : getSide(offsetDeg);
 }
 
+/** Runs over all markers for each sample, so it avoids the modulo of `computeAngleDifference`. */
+function filterInView(markers: Marker[], headingDeg: number): Marker[] {
+  const leftDeg = normalizeHeading(headingDeg - FIELD_OF_VIEW_DEG / 2);
+  const rightDeg = normalizeHeading(headingDeg + FIELD_OF_VIEW_DEG / 2);
+  const isNorthInView = leftDeg > rightDeg;
+  return isNorthInView
+    ? markers.filter(({ bearingDeg }) => bearingDeg >= leftDeg || bearingDeg <= rightDeg)
+    : markers.filter(({ bearingDeg }) => bearingDeg >= leftDeg && bearingDeg <= rightDeg);
+}
+
 /** `markers` are sorted by distance. */
 export function selectView(markers: Marker[], pose: ViewPose | null): OverlayView {
   if (markers.length === 0) return { kind: 'noneInRadius' };
   if (!pose) return { kind: 'noPose' };
   if (pose.pitchDeg < MIN_RAISED_PITCH_DEG) return { kind: 'phoneFlat' };
 
+  const { headingDeg } = pose;
   const getOffsetDeg = (marker: Marker): number =>
-    computeAngleDifference(pose.headingDeg, marker.bearingDeg);
-  const markersInView = markers.filter(
-    (marker) => Math.abs(getOffsetDeg(marker)) <= FIELD_OF_VIEW_DEG / 2,
-  );
+    computeAngleDifference(headingDeg, marker.bearingDeg);
+  const markersInView = filterInView(markers, headingDeg);
   if (markersInView.length === 0) {
     const shortestTurnDeg = markers
       .map(getOffsetDeg)

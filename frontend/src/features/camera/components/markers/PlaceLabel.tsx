@@ -33,7 +33,7 @@ import { OverlayText } from '../OverlayText';
 import { Highlight } from './Highlight';
 
 const ICON_SIZE = 32;
-/** A label fades out while its pin moves from this far inside the picture to this far outside. */
+/** Hides a label whose pin is this far outside the picture, before React removes it. */
 const EDGE_FADE_WIDTH = 8;
 const ENTERING_ANIMATION = FadeIn.duration(MOTION_DURATION_MS);
 
@@ -58,7 +58,7 @@ export function PlaceLabel({ label, pose, metrics, highlightedId }: PlaceLabelPr
     const x = anchorX.get();
     const edgeDistance = Math.min(x, metrics.width - x);
     return {
-      opacity: interpolate(edgeDistance, [-EDGE_FADE_WIDTH, EDGE_FADE_WIDTH], [0, 1], 'clamp'),
+      opacity: interpolate(edgeDistance, [-EDGE_FADE_WIDTH, 0], [0, 1], 'clamp'),
       transform: [{ translateX: computeLabelLeft(x, labelWidth.get(), neighborAngles, metrics) }],
     };
   });

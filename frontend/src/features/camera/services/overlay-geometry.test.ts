@@ -1,0 +1,30 @@
+import { buildMetrics } from '../../../../test/overlay-builders';
+import { computeHorizonY, computeLabelLeft, projectBearing } from './overlay-geometry';
+
+const METRICS = buildMetrics({ width: 360, height: 760 });
+const NO_NEIGHBORS = { leftDeg: null, rightDeg: null };
+
+it.each([
+  [320, 0],
+  [350, 180],
+  [10, 300],
+  [20, 360],
+])('projects bearing %d° at heading 350° to x = %d', (bearingDeg, expectedX) => {
+  expect(projectBearing(bearingDeg, 350, METRICS)).toBe(expectedX);
+});
+
+it('lowers the horizon when the camera points up', () => {
+  expect(computeHorizonY(10, METRICS)).toBe(440);
+});
+
+it('has fewer rows on a small screen', () => {
+  expect(buildMetrics({ width: 320, height: 510, freeTop: 72, freeBottom: 342 }).rowCount).toBe(3);
+});
+
+it('centres a label on its bearing', () => {
+  expect(computeLabelLeft(200, 120, NO_NEIGHBORS, METRICS)).toBe(140);
+});
+
+it('moves a label at the edge onto the screen', () => {
+  expect(computeLabelLeft(10, 120, NO_NEIGHBORS, METRICS)).toBe(4);
+});
