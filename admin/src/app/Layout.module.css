@@ -24,6 +24,6 @@
   color: var(--color-on-primary);
 
   &:not(:focus) {
-    translate: 0 -100%;
+    translate: 0 -200%;
   }
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
-import { UnsavedChangesDialog } from '@/components/UnsavedChangesDialog';
-import { useRefreshAfterMapImport } from '@/features/town';
+import { useMapImportCompletion } from '@/features/town';
 import classes from './Layout.module.css';
+import { NavigationGuard } from './NavigationGuard';
 import { Sidebar } from './Sidebar';
 
 export function Layout(): ReactElement {
-  useRefreshAfterMapImport();
+  useMapImportCompletion();
 
   return (
     <div className={classes.layout}>
@@ -17,7 +17,7 @@ export function Layout(): ReactElement {
       <main id="content" className={classes.content}>
         <Outlet />
       </main>
-      <UnsavedChangesDialog />
+      <NavigationGuard />
       <ScrollRestoration />
     </div>
   );

@@ -19,6 +19,7 @@
 .links {
   display: flex;
   flex: 1;
+  flex-wrap: wrap;
   gap: var(--mantine-spacing-xs);
   padding: var(--mantine-spacing-md) var(--mantine-spacing-lg);
   overflow: auto;
@@ -78,7 +79,7 @@
   }
 
   .links {
-    flex-direction: column;
+    flex-flow: column nowrap;
   }
 
   .link {

@@ -8,9 +8,11 @@
   --glyph-shadow: 2px 2px 0 var(--color-emphasis-shadow);
   --color-highlight: color-mix(in srgb, var(--color-primary) 8%, var(--color-surface));
   --font-family-display: 'Jersey 25', sans-serif;
+}
 
-  /* Keeps a focused field clear of the sticky action bar. */
-  scroll-padding-block: 4rem 9rem;
+/* Keeps a focused control clear of the sticky action bar. */
+section :is(a, button, input, select, textarea) {
+  scroll-margin-block: 3rem 8rem;
 }
 
 body {

@@ -28,6 +28,8 @@ function LoadingRows(): ReactElement {
 interface QueryStateProps<Data> {
   query: UseQueryResult<Data>;
   errorTitle?: string;
+  /** Replaces the retry button. */
+  errorAction?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -35,6 +37,7 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({
   query,
   errorTitle = 'This could not be loaded',
+  errorAction,
   children,
 }: QueryStateProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
@@ -42,9 +45,11 @@ export function QueryState<Data>({
 
   return (
     <StateMessage icon={mdiAlertCircleOutline} title={errorTitle} text={query.error.message}>
-      <Button variant="outline" onClick={() => void query.refetch()}>
-        Try again
-      </Button>
+      {errorAction ?? (
+        <Button variant="outline" onClick={() => void query.refetch()}>
+          Try again
+        </Button>
+      )}
     </StateMessage>
   );
 }

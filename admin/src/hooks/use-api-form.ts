@@ -40,7 +40,7 @@ export function useApiForm<Values extends object, Input, Result>({
 }: ApiFormOptions<Values, Input, Result>): ApiForm<Values> {
   const form = useForm<Values>({
     initialValues,
-    validate: zod4Resolver(schema, { errorPriority: 'first' }) as (values: Values) => FormErrors,
+    validate: zod4Resolver(schema) as (values: Values) => FormErrors,
     enhanceGetInputProps: ({ inputProps }) => (inputProps.value === null ? { value: '' } : {}),
   });
   const hasChanges = (): boolean => !isEqual(form.getValues(), form.getInitialValues());

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 // The router supports one blocker, and a screen can have several forms.
 const changeChecks = new Set<() => boolean>();
 
-/** Makes `UnsavedChangesDialog` ask before a navigation while `hasChanges` returns true. */
+/** Makes `NavigationGuard` ask before a navigation while `hasChanges` returns true. */
 export function useUnsavedChanges(hasChanges: () => boolean): void {
   useEffect(() => {
     changeChecks.add(hasChanges);

@@ -6,11 +6,10 @@ import {
   type PlaceTableRow,
   type ResultPage,
 } from '@lookabout/domain';
-import { LRUCache } from 'lru-cache';
 import type { Database } from '../core/database';
 import { locatePage } from '../core/paging';
-import { getCurrentRevision } from './content-transaction';
 import { loadPlaceTableIndex, type PlaceTableIndex } from './place-table-index';
+import { cachePerRevision } from './revision-cache';
 
 const PAGE_SIZE = 50;
 
@@ -47,15 +46,7 @@ function countRows({ searchEntries }: PlaceTableIndex): PlaceCounts {
 
 /** Searches as the app does, in an index that is built once per content revision. */
 export function createPlaceTable(database: Database): PlaceTable {
-  const indexesByRevisionId = new LRUCache<string, PlaceTableIndex>({
-    max: 1,
-    ignoreFetchAbort: true,
-    fetchMethod: () => loadPlaceTableIndex(database),
-  });
-  const getIndex = async (): Promise<PlaceTableIndex> => {
-    const { revisionId } = await getCurrentRevision(database);
-    return indexesByRevisionId.forceFetch(revisionId ?? '');
-  };
+  const getIndex = cachePerRevision(database, () => loadPlaceTableIndex(database));
 
   return {
     async getPage(query) {

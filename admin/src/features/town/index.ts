@@ -5,5 +5,5 @@ export { OperatorForm } from './components/OperatorForm';
 export { TownBasicsForm } from './components/TownBasicsForm';
 export { TownMap } from './components/TownMap';
 export { TownSections } from './components/TownSections';
-export { useMapImport, useRefreshAfterMapImport } from './hooks/use-map-import';
+export { useMapImport, useMapImportCompletion } from './hooks/use-map-import';
 export { useTown } from './hooks/use-town';

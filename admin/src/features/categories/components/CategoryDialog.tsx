@@ -1,8 +1,11 @@
 import { categoryInputSchema, type CategoryInput } from '@lookabout/domain';
 import { Modal, Stack, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
+import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
 import { FormFooter } from '@/components/FormFooter';
 import { useApiForm } from '@/hooks/use-api-form';
+import { hasUnsavedChanges } from '@/hooks/use-unsaved-changes';
 import { showSuccess } from '@/services/toasts';
 import { createCategory, updateCategory } from '../services/categories.api';
 import type { IndexedCategory } from '../services/category-index';
@@ -34,7 +37,7 @@ function CategoryForm({ category, onClose }: CategoryFormProps): ReactElement {
       <Stack gap="lg">
         <TextInput
           label="Name"
-          description="The app translates the built-in names. A name that you type is the same in every language."
+          description="The app translates the built-in names, but not a name that you type."
           data-autofocus
           {...form.getInputProps('name')}
         />
@@ -68,15 +71,29 @@ export function CategoryDialog({
   isOpen,
   onClose,
 }: CategoryFormProps & { isOpen: boolean }): ReactElement {
+  const [isConfirming, confirmation] = useDisclosure();
+  const requestClose = (): void => (hasUnsavedChanges() ? confirmation.open() : onClose());
+  const discardChanges = (): void => {
+    confirmation.close();
+    onClose();
+  };
+
   return (
-    <Modal
-      opened={isOpen}
-      onClose={onClose}
-      closeOnClickOutside={false}
-      size="lg"
-      title={category ? 'Edit category' : 'Add a category'}
-    >
-      <CategoryForm key={category?.id} category={category} onClose={onClose} />
-    </Modal>
+    <>
+      <Modal
+        opened={isOpen}
+        onClose={requestClose}
+        closeOnEscape={!isConfirming}
+        size="lg"
+        title={category ? 'Edit category' : 'Add a category'}
+      >
+        <CategoryForm key={category?.id} category={category} onClose={onClose} />
+      </Modal>
+      <DiscardChangesDialog
+        isOpen={isConfirming}
+        onDiscard={discardChanges}
+        onCancel={confirmation.close}
+      />
+    </>
   );
 }

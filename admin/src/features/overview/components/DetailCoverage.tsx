@@ -30,7 +30,7 @@ export function DetailCoverage({
           {formatNumber(completeCount)} of {formatNumber(placeCounts.published)}
         </Text>
       </Group>
-      <ProgressBar label={title} fraction={completeCount / placeCounts.published} />
+      <ProgressBar label={title} fraction={completeCount / Math.max(1, placeCounts.published)} />
       {missingCount > 0 && (
         <Anchor
           component={Link}

@@ -29,8 +29,8 @@ function PublishedCard({
             {townName} is published
           </Title>
           <Text c="dimmed">
-            {formatCount(placeCount, 'place')}. What you save is on the web at once, and on phones
-            after their next sync.
+            {formatCount(placeCount, 'place')}. Visitors see what you save, in the app and on the
+            web.
           </Text>
         </Box>
         <ExternalLinkButton href="/" label="Open the web guide" />
@@ -53,15 +53,10 @@ export function GuideStatus({
 }: {
   townName: string;
   overview: GuideOverview;
-}): ReactElement {
+}): ReactElement | null {
   const { placeCounts, undeliveredMessageCount } = overview;
-  if (placeCounts.published === 0) {
-    return (
-      <Banner tone="primary" action={<BannerLink to="/places" label="Go to places" />}>
-        {townName} has no published places yet.
-      </Banner>
-    );
-  }
+  // Until the first place exists, the setup checklist is the whole screen.
+  if (placeCounts.published + placeCounts.deleted === 0) return null;
 
   return (
     <>
@@ -74,8 +69,7 @@ export function GuideStatus({
       )}
       {placeCounts.review > 0 && (
         <Banner tone="warning" action={<BannerLink to="/places?status=review" label="Review" />}>
-          {formatCount(placeCounts.review, 'place')} disappeared from OpenStreetMap, and may have
-          closed.
+          The latest map file no longer holds {formatCount(placeCounts.review, 'place')}.
         </Banner>
       )}
       <Section title="What visitors find">

@@ -1,5 +1,5 @@
 import type { EditablePhoto } from '@lookabout/domain';
-import { Badge, Box, Group, Image } from '@mantine/core';
+import { Group, Image, Stack, Text } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp, mdiDeleteOutline } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -27,42 +27,38 @@ export function PhotoRow({ photo, index, isLast, onMove }: PhotoRowProps): React
     });
 
   return (
-    <Group component="li" align="start" py="md">
-      <Box pos="relative">
+    <Stack component="li" gap="sm" py="lg">
+      <Group gap={0} wrap="nowrap">
         <Image
           src={photo.thumbnailUrl}
           alt={photo.caption ?? photoName}
-          w={132}
-          h={108}
+          w={96}
+          h={96}
           radius="sm"
         />
-        {index === 0 && (
-          <Badge color="primary" pos="absolute" top={4} left={4}>
-            Cover
-          </Badge>
-        )}
-        <Group gap={0}>
-          <IconButton
-            icon={mdiArrowUp}
-            label={`Move ${photoName} up`}
-            disabled={index === 0}
-            onClick={() => onMove(index - 1)}
-          />
-          <IconButton
-            icon={mdiArrowDown}
-            label={`Move ${photoName} down`}
-            disabled={isLast}
-            onClick={() => onMove(index + 1)}
-          />
-          <IconButton
-            icon={mdiDeleteOutline}
-            label={`Delete ${photoName}`}
-            color="error"
-            onClick={requestDeletion}
-          />
-        </Group>
-      </Box>
+        <Text fw={700} flex={1} pl="md">
+          {index === 0 ? 'Cover' : `Photo ${index + 1}`}
+        </Text>
+        <IconButton
+          icon={mdiArrowUp}
+          label={`Move ${photoName} up`}
+          disabled={index === 0}
+          onClick={() => onMove(index - 1)}
+        />
+        <IconButton
+          icon={mdiArrowDown}
+          label={`Move ${photoName} down`}
+          disabled={isLast}
+          onClick={() => onMove(index + 1)}
+        />
+        <IconButton
+          icon={mdiDeleteOutline}
+          label={`Delete ${photoName}`}
+          color="error"
+          onClick={requestDeletion}
+        />
+      </Group>
       <PhotoTextFields photo={photo} />
-    </Group>
+    </Stack>
   );
 }

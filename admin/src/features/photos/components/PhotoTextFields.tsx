@@ -25,7 +25,6 @@ export function PhotoTextFields({ photo }: { photo: EditablePhoto }): ReactEleme
   return (
     <Stack
       gap="xs"
-      flex="1 1 10rem"
       onBlur={({ currentTarget, relatedTarget }) => {
         if (!currentTarget.contains(relatedTarget)) saveChanges();
       }}

@@ -15,6 +15,8 @@ const WHEELCHAIR_OPTIONS = [
 export function BasicsSection({ form }: PlaceFormProps): ReactElement {
   const setWheelchairAccess = (value: string): void =>
     form.setFieldValue('wheelchair', value ? wheelchairAccessSchema.parse(value) : null);
+  // The error of a single keyword has a path such as "keywords.2".
+  const keywordErrorPath = Object.keys(form.errors).find((path) => path.startsWith('keywords'));
 
   return (
     <Section title="About this place">
@@ -54,6 +56,7 @@ export function BasicsSection({ form }: PlaceFormProps): ReactElement {
         label="Keywords"
         description="Other words that visitors may search for. Press Enter after each."
         {...form.getInputProps('keywords')}
+        error={keywordErrorPath && form.errors[keywordErrorPath]}
       />
       <Checkbox
         label="Show in the shopping guide"

@@ -33,7 +33,7 @@ export function PositionSection({ form }: PlaceFormProps): ReactElement {
                   />
                 )}
               </TownMap>
-              <Text size="xs" c="dimmed" mt="xs">
+              <Text size="xs" c={form.errors.lat ? 'error' : 'dimmed'} mt="xs">
                 Click the map or drag the pin to the entrance: directions end there.
               </Text>
             </div>

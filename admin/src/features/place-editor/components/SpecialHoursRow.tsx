@@ -51,7 +51,7 @@ export function SpecialHoursRow({ form, index }: PlaceFormProps & { index: numbe
         )}
         <TextInput
           aria-label="Note for these dates"
-          placeholder="Note, such as Christmas"
+          placeholder="Note"
           flex="1 1 6rem"
           {...form.getInputProps(`${path}.note`)}
         />

@@ -46,7 +46,11 @@ export function ImportPreview({
           </Button>
         </Group>
       </Paper>
-      <QueryState query={previewQuery} errorTitle="This file could not be read">
+      <QueryState
+        query={previewQuery}
+        errorTitle="This file could not be read"
+        errorAction={<Button onClick={onClose}>Start again</Button>}
+      >
         {(report) => (
           <>
             <FileIssues report={report} />

@@ -58,7 +58,7 @@ export function TownBasicsForm({
           />
           <TextInput
             label="State or region (optional)"
-            description="For regional public holidays. Use its local name, such as Bayern."
+            description="For public holidays. Its local name, such as Bayern."
             {...form.getInputProps('region')}
           />
         </FieldGrid>
