@@ -4,6 +4,7 @@ import { findTown } from '@lookabout/backend/src/services/town-settings';
 import { DatabaseError, escapeIdentifier } from 'pg';
 import { seedSampleTown } from '../sample-town/seed-sample-town';
 import { SAMPLE_TOWN } from '../sample-town/town';
+import { ensureTestLogin } from '../test-login';
 
 const MISSING_DATABASE_SQLSTATE = '3D000';
 
@@ -15,7 +16,7 @@ async function createDatabase(databaseUrl: string): Promise<void> {
   await pool.query(`create database ${escapeIdentifier(databaseName)}`).finally(() => pool.end());
 }
 
-/** Creates and migrates the database of `databaseUrl`, and seeds the sample town if it has no town. */
+/** Creates and migrates the database of `databaseUrl`, and adds the test login and the sample town where needed. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   const database = connectDatabase(databaseUrl);
   try {
@@ -25,6 +26,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
       return createDatabase(databaseUrl);
     });
     await migrateDatabase(database);
+    await ensureTestLogin(database);
     if (await findTown(database)) return;
 
     console.log(`Building the sample town, ${SAMPLE_TOWN.name}…`);

@@ -4,6 +4,8 @@ import { startServer } from '@lookabout/backend/src/start-server';
 import { startMailServer } from '@lookabout/backend/test/mail-server';
 import type { ParsedMail } from 'mailparser';
 import { probePort } from '../servers/probe-port';
+import { TEST_LOGIN } from '../test-login';
+import { buildConsole } from './build-console';
 import { parseDevelopmentConfig } from './development-config';
 import { prepareDatabase } from './development-database';
 import { spawnExpo } from './expo-cli';
@@ -20,6 +22,8 @@ function printUrls(apiUrl: string): void {
   console.log(`
   App preview        http://localhost:${PREVIEW_PORT}
   Web guide and API  ${apiUrl}
+  Operator console   ${apiUrl}/admin
+  Test login         ${TEST_LOGIN.email}, password ${TEST_LOGIN.password}
 
   Mail to the operator is printed here. Ctrl-C stops everything.
 `);
@@ -44,6 +48,7 @@ try {
   const config = parseDevelopmentConfig({ ...process.env, SMTP_URL: mailServer.url });
   await prepareDatabase(config.databaseUrl);
   await probePort(PREVIEW_PORT);
+  await buildConsole();
   const backend = await startServer(config);
   printUrls(config.publicBaseUrl);
   await runPreviewBundler(config.publicBaseUrl).finally(backend.close);

@@ -4,6 +4,7 @@ import { startMailServer } from '@lookabout/backend/test/mail-server';
 import { createTestDatabase } from '@lookabout/backend/test/test-database';
 import type { ParsedMail } from 'mailparser';
 import { parseDevelopmentConfig } from '../scripts/development-config';
+import { ensureTestLogin } from '../test-login';
 import { probePort } from './probe-port';
 
 export interface TemporaryBackend extends RunningServer {
@@ -11,7 +12,7 @@ export interface TemporaryBackend extends RunningServer {
   receivedMails: ParsedMail[];
 }
 
-/** Starts the backend with an SMTP server and a database of its own, which `close` drops. */
+/** Starts the backend with the test login, an SMTP server and a database of its own, which `close` drops. */
 export async function startTemporaryBackend(
   seedDatabase: (database: Database, databaseUrl: string) => Promise<unknown>,
 ): Promise<TemporaryBackend> {
@@ -20,6 +21,7 @@ export async function startTemporaryBackend(
     await drop();
     throw error;
   });
+  await ensureTestLogin(database);
 
   const receivedMails: ParsedMail[] = [];
   const mailServer = await startMailServer((mail) => receivedMails.push(mail));
