@@ -43,5 +43,5 @@ export function getListPath(selection: Partial<ListSelection>): string {
   if (pageNumber > 1) parameters.set('page', String(pageNumber));
 
   const path = isBusinessOnly ? SHOPPING_PATH : TOWN_PATH;
-  return parameters.size > 0 ? `${path}?${parameters}` : path;
+  return parameters.size > 0 ? `${path}?${parameters.toString()}` : path;
 }
