@@ -5,7 +5,7 @@ import { storePlaces } from '../../test/store-places';
 import type { Database } from '../core/database';
 import { createHoursConverter } from '../osm/hours/hours-converter';
 import { getCurrentRevision } from './content-transaction';
-import { exportPlaces, loadPlaceFeatures } from './place-export';
+import { exportPlaces } from './place-export';
 import { importPlaces } from './place-import';
 import { loadPlaceRecords, type PlaceRecord } from './place-records';
 
@@ -95,11 +95,11 @@ describe('exportPlaces', () => {
   });
 });
 
-describe('loadPlaceFeatures', () => {
-  it('returns a point for each place that is not deleted', async () => {
+describe('a GeoJSON export', () => {
+  it('has a point for each place that is not deleted', async () => {
     await storePlaces(database, {}, { deleted: true });
 
-    expect((await loadPlaceFeatures(database)).features).toMatchObject([
+    expect(JSON.parse(await exportPlaces(database, 'geojson')).features).toMatchObject([
       {
         id: 'place-1',
         geometry: { coordinates: [8.71, 49.41] },

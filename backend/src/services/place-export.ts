@@ -23,7 +23,7 @@ async function loadPublishedRecords(database: Database): Promise<PlaceRecord[]> 
 }
 
 /** Returns every published place. A feature's `id` is the place's. */
-export async function loadPlaceFeatures(database: Database): Promise<FeatureCollection<Point>> {
+async function loadPlaceFeatures(database: Database): Promise<FeatureCollection<Point>> {
   const records = await loadPublishedRecords(database);
   return { type: 'FeatureCollection', features: records.map(createPlaceFeature) };
 }
