@@ -55,7 +55,8 @@ export function buildCatalog(
 
   const unsortedPlaces = content.places.flatMap((place): CatalogPlace | [] => {
     const category = categoryTree.nodesById.get(place.categoryId);
-    return category ? { ...place, category, title: place.name || category.name } : [];
+    // With the spread last, all places share one hidden class, which keeps property reads fast.
+    return category ? { category, title: place.name || category.name, ...place } : [];
   });
   const searchIndex = buildSearchIndex(unsortedPlaces, getCategoryText);
   const places = searchIndex.map((entry) => entry.place);
