@@ -1,6 +1,7 @@
 import { offsetCoordinate, type Place } from '@lookabout/domain';
 import { buildNearbyPlace, TOWN_CENTER } from '@lookabout/domain/test';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { THEMES } from '@/constants/theme';
 import { flushPendingWork, openTab, renderApp } from '../../../test/render-app';
 import { getTexts, pressControl } from '../../../test/screen-actions';
@@ -99,6 +100,18 @@ describe('markers', () => {
     await flushPendingWork();
 
     expect(queryMarker()).toBeVisible();
+  });
+
+  it('rotate against the roll and sink with the pitch', async () => {
+    const app = await renderCamera();
+
+    await app.sensors.setPose({ pitchDeg: 10, rollDeg: 12.25 });
+    await flushPendingWork();
+
+    expect(getAnimatedStyle(screen.getByTestId('marker-layer')).transform).toEqual([
+      { rotate: expect.stringMatching(/^-12\.2\d*deg$/) },
+      { translateY: expect.closeTo(65) },
+    ]);
   });
 
   it('wait for the first sensor sample', async () => {

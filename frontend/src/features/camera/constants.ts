@@ -3,3 +3,15 @@ export const FIELD_OF_VIEW_DEG = 60;
 export const MAX_MARKER_COUNT = 25;
 export const SIGHTS_CATEGORY_ID = 'sights';
 export const RADIUS_STEP_M = 100;
+
+/** Clockwise from north. */
+export const COMPASS_POINTS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+] as const;

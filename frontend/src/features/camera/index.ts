@@ -5,7 +5,7 @@ export { HintCard } from './components/controls/HintCard';
 export { RaisePhoneHint } from './components/controls/RaisePhoneHint';
 export { LookAround } from './components/look-around/LookAround';
 export { MarkerLayer } from './components/markers/MarkerLayer';
-export { FIELD_OF_VIEW_DEG } from './constants';
+export { COMPASS_POINTS, FIELD_OF_VIEW_DEG } from './constants';
 export { useCameraPermission } from './hooks/use-camera-permission';
 export { useCameraPose, useCompassHeading } from './hooks/use-orientation';
 export { useOverlayMetrics } from './hooks/use-overlay-metrics';

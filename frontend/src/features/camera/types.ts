@@ -1,5 +1,5 @@
+import type { CatalogPlace } from '@lookabout/domain';
 import type { DerivedValue } from 'react-native-reanimated';
-import type { CatalogPlace } from '@/features/places/types';
 
 export interface ViewPose {
   /** Clockwise from true north. */

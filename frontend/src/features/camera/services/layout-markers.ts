@@ -5,6 +5,7 @@ import {
   containsCoordinate,
   expandBounds,
   normalizeHeading,
+  type CatalogPlace,
   type Coordinate,
 } from '@lookabout/domain';
 import type { Marker } from '../types';
@@ -39,7 +40,7 @@ function createRowAllocator({
  * they do not depend on the heading.
  */
 export function layoutMarkers(
-  places: Marker['place'][],
+  places: CatalogPlace[],
   origin: Coordinate,
   radiusM: number,
   rowLimits: RowLimits,

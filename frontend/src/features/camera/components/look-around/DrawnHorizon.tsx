@@ -4,8 +4,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { OPACITY, SHAPE } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { COMPASS_POINTS } from '../../constants';
 import type { OverlayMetrics } from '../../services/overlay-geometry';
-import { COMPASS_POINTS, DUSK_COLORS } from './horizon-artwork';
+import { DUSK_COLORS } from './horizon-artwork';
 import { HorizonTile } from './HorizonTile';
 
 /** Circles around the viewer, by their distance below the horizon. Turning does not move them. */

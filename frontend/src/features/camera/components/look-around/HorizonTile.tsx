@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import Svg, { Line, Path } from 'react-native-svg';
 import { MIN_TOUCH_SIZE, SHAPE } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { COMPASS_POINTS } from '../../constants';
 import {
   GROUP_TOP_OFFSET,
   projectBearing,
@@ -12,7 +13,6 @@ import {
 } from '../../services/overlay-geometry';
 import { OverlayText } from '../OverlayText';
 import {
-  COMPASS_POINTS,
   drawTile,
   DUSK_COLORS,
   MOON_PATH,

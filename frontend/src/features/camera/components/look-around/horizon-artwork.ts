@@ -1,17 +1,7 @@
 import { toRadians } from '@lookabout/domain';
+import { COMPASS_POINTS } from '../../constants';
 
 // The panorama is a ring of tiles, one for each compass point. In a tile, y = 0 is the horizon.
-
-export const COMPASS_POINTS = [
-  'north',
-  'northEast',
-  'east',
-  'southEast',
-  'south',
-  'southWest',
-  'west',
-  'northWest',
-] as const;
 
 export const TILE_ANGLE_DEG = 360 / COMPASS_POINTS.length;
 export const TILE_WIDTH = 300;

@@ -27,7 +27,7 @@ export function MarkerLayer({ markers, pose, metrics, children }: MarkerLayerPro
   const sceneProps = { pose, metrics, highlightedId };
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, tiltStyle]}>
+    <Animated.View testID="marker-layer" style={[StyleSheet.absoluteFill, tiltStyle]}>
       <View style={[styles.horizon, { top: metrics.centerY }]} />
       {markers.map(({ place, bearingDeg, row }) => (
         <HorizonPin
