@@ -16,6 +16,11 @@ import Flatbush from 'flatbush';
 
 const BOUNDS = expandBounds(computeBounds([TOWN_CENTER]), 1000);
 const PLANE = createPlane(BOUNDS);
+const NO_POLYLINES = {
+  offsets: Uint32Array.of(0),
+  coordinates: new Float32Array(),
+  spatialIndex: null,
+};
 
 function parsePoint(position: string) {
   const [x, y] = position.split(',').map(Number);
@@ -66,6 +71,7 @@ export function buildGraphFile(line: string) {
     nameCodeUnits: new Uint16Array(),
     landmarkDistancesM: new Uint16Array(2 * LANDMARK_COUNT),
     edgeLines: { offsets: Uint32Array.of(0, coordinates.length), coordinates, spatialIndex },
-    obstacles: { offsets: Uint32Array.of(0), coordinates: new Float32Array(), spatialIndex: null },
+    obstacles: NO_POLYLINES,
+    squareStructures: NO_POLYLINES,
   });
 }

@@ -16,8 +16,10 @@ export function TripView({ place }: { place: CatalogPlace }): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const trip = useTrip(place);
-  const [isCameraShown, setIsCameraShown] = useState(false);
-  const showMap = (): void => setIsCameraShown(false);
+  const [isCameraSelected, setIsCameraSelected] = useState(false);
+  const { phase } = trip.status;
+  const isCameraShown = isCameraSelected && phase !== 'noPosition' && phase !== 'farFromTown';
+  const showMap = (): void => setIsCameraSelected(false);
 
   useTripEffects(trip);
   // A back button leaves the camera view; any other navigation ends the trip.
@@ -26,7 +28,7 @@ export function TripView({ place }: { place: CatalogPlace }): ReactElement {
     else navigation.dispatch(action);
   });
 
-  if (!isCameraShown) return <TripMap trip={trip} onShowCamera={() => setIsCameraShown(true)} />;
+  if (!isCameraShown) return <TripMap trip={trip} onShowCamera={() => setIsCameraSelected(true)} />;
   return (
     <CameraGate
       fallbackHeader={<StackHeader title={t('directions.cameraView')} />}

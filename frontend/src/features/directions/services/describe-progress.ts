@@ -1,20 +1,11 @@
 import { formatDistance } from '@lookabout/domain';
 import type { TFunction } from 'i18next';
+import { COMPASS_POINTS } from '@/features/camera';
 import type { Turn } from '../types';
 
 const WALKING_METRES_PER_MINUTE = 80;
 const MINUTES_PER_HOUR = 60;
 const MAX_IMMINENT_TURN_DISTANCE_M = 10;
-const COMPASS_POINTS = [
-  'north',
-  'northEast',
-  'east',
-  'southEast',
-  'south',
-  'southWest',
-  'west',
-  'northWest',
-] as const;
 
 export function describeWalkingTime(distanceM: number, t: TFunction): string {
   const totalMinutes = Math.max(1, Math.round(distanceM / WALKING_METRES_PER_MINUTE));

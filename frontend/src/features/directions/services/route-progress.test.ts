@@ -68,6 +68,10 @@ describe('bearing', () => {
     expect(computeProgressAt('50,112', { to: '200,160' }).bearingDeg).toBeCloseTo(90, 0);
   });
 
+  it('follows the street at once on a trip that starts beside it', () => {
+    expect(computeProgressAt('-10,0', { from: '-10,0' }).bearingDeg).toBeCloseTo(0, 0);
+  });
+
   it('turns before a corner', () => {
     expect(computeProgressAt('0,92.5').bearingDeg).toBeCloseTo(45, -1);
   });

@@ -1,5 +1,6 @@
 import {
   computeBearingDeg,
+  computeDistanceM,
   type Coordinate,
   type Route,
   type RouteRequest,
@@ -43,7 +44,9 @@ export function createTrackedRoute(
   { from, to }: Pick<RouteRequest, 'from' | 'to'>,
   kind: TrackedRoute['kind'],
 ): TrackedRoute {
-  const line = measureLine([from, ...points.map(([lat, lon]) => ({ lat, lon })), to]);
+  const coordinates = points.map(([lat, lon]) => ({ lat, lon }));
+  const startsOnRoute = computeDistanceM(from, coordinates[0]) <= MAX_DEVIATION_M;
+  const line = measureLine([startsOnRoute ? coordinates[0] : from, ...coordinates, to]);
   const pointOffsetsM = line.offsetsM.slice(1, -1);
   const turns = instructions.flatMap(({ maneuver, streetName, pointIndex }) =>
     maneuver === 'depart' || maneuver === 'arrive'

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { createHardShadow, createOutlineStyle, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
@@ -8,6 +8,7 @@ import { TripText } from '../TripText';
 
 const MIN_CARD_HEIGHT = 72;
 const ICON_SIZE = 42;
+const MIN_LARGE_TITLE_SCREEN_WIDTH = 360;
 
 interface InstructionCardProps extends PropsWithChildren {
   /** Without it, the card shows an activity indicator. */
@@ -31,6 +32,8 @@ export function InstructionCard({
 }: InstructionCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const isTitleLarge = message === undefined && width >= MIN_LARGE_TITLE_SCREEN_WIDTH;
   const shadowColor = tone === 'primary' ? colors.emphasisShadow : colors.cardShadow;
 
   useEffect(() => {
@@ -56,7 +59,7 @@ export function InstructionCard({
               {overline}
             </TripText>
           )}
-          <TripText variant={message === undefined ? 'heading' : 'bodyStrong'} numberOfLines={3}>
+          <TripText variant={isTitleLarge ? 'heading' : 'bodyStrong'} numberOfLines={3}>
             {title}
           </TripText>
           {message !== undefined && (

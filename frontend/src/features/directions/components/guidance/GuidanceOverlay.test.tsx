@@ -35,10 +35,10 @@ describe('camera view of Directions', () => {
     expect(screen.getByText('9 min · offline route')).toBeOnTheScreen();
   });
 
-  it("shows the destination's marker when the camera faces it", async () => {
+  it("shows the destination's marker, with the walking distance, when the camera faces it", async () => {
     await openGuidance({ pose: { headingDeg: 33 } });
 
-    expect(screen.getByRole('button', { name: 'Old Castle, 500 metres, ahead' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Old Castle, 700 metres, ahead' })).toBeOnTheScreen();
   });
 
   it.each([
@@ -48,11 +48,12 @@ describe('camera view of Directions', () => {
   ])('at a heading of %d° on a route to the north, says "%s"', async (headingDeg, expectedHint) => {
     await openGuidance({ pose: { headingDeg } });
 
-    expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedHint)).toBeOnTheScreen();
   });
 
   it('removes the hint once the route is in view', async () => {
     const app = await openGuidance({ pose: { headingDeg: 60 } });
+    await screen.findByText('Your route is that way');
 
     await app.sensors.setPose({ headingDeg: 10 });
     await flushPendingWork();
@@ -82,6 +83,15 @@ describe('camera view of Directions', () => {
 
     expect(screen.getByTestId('route-line')).toBeOnTheScreen();
     expect(app.routeApi.fetchRoute).toHaveBeenCalledTimes(1);
+    expect(app.camera.isRunning()).toBe(false);
+  });
+
+  it('stops the camera when location is turned off', async () => {
+    const app = await openGuidance();
+
+    app.location.setServicesEnabled(false);
+    await screen.findByText('Location is off');
+
     expect(app.camera.isRunning()).toBe(false);
   });
 

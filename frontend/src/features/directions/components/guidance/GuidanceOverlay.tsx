@@ -34,13 +34,14 @@ export function GuidanceOverlay({
   const { view } = useOverlayView({ pose, origin, places, radiusM: Infinity }, metrics);
   const progress = getProgress(trip.status);
   const isRaised = view.kind === 'markers' || view.kind === 'noneInView';
+  // The label repeats the panel's walking distance; the direct one would contradict it.
+  const markers = (view.kind === 'markers' ? view.markers : []).map((marker) => ({
+    ...marker,
+    distanceM: progress?.remainingM ?? marker.distanceM,
+  }));
 
   const scene = isRaised && (
-    <MarkerLayer
-      markers={view.kind === 'markers' ? view.markers : []}
-      pose={pose}
-      metrics={metrics}
-    >
+    <MarkerLayer markers={markers} pose={pose} metrics={metrics}>
       {progress && trip.status.phase !== 'planning' && (
         <GroundPath progress={progress} pose={pose} metrics={metrics} />
       )}

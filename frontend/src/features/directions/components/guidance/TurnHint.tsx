@@ -1,6 +1,8 @@
 import { computeAngleDifference } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
 import { FIELD_OF_VIEW_DEG, HintCard, usePoseSelector, type SharedPose } from '@/features/camera';
 
 const MIN_BEHIND_ANGLE_DEG = 135;
@@ -32,13 +34,18 @@ export function TurnHint({
     pose,
     (value) => value && getTurnDirection(value.headingDeg, bearingDeg),
   );
+  if (!direction) return null;
   return (
-    direction && (
+    <View style={styles.belowMarker}>
       <HintCard
         {...APPEARANCES[direction]}
         title={t(`directions.guidance.${direction}`)}
         message={t('directions.guidance.message')}
       />
-    )
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  belowMarker: { marginTop: 'auto', marginBottom: SPACING.md, pointerEvents: 'box-none' },
+});

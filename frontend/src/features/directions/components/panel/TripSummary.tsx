@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { DisplayText } from '@/components/DisplayText';
 import { IconButton } from '@/components/IconButton';
-import { SPACING } from '@/constants/theme';
+import { SHAPE, SPACING } from '@/constants/theme';
 import { CategoryIcon } from '@/features/places';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { describeWalkingTime } from '../../services/describe-progress';
@@ -36,36 +36,39 @@ export function TripSummary({
   const { status, place } = trip;
   const progress = getProgress(status);
   const distanceM = status.phase === 'farFromTown' ? status.distanceM : progress?.remainingM;
+
+  const texts = (
+    <View accessible>
+      <TripText variant="bodyStrong" numberOfLines={2}>
+        {place.title}
+      </TripText>
+      <TripText variant="small" color="textSecondary">
+        {describeTrip(trip, t)}
+      </TripText>
+    </View>
+  );
+  const distanceText = distanceM !== undefined && (
+    <DisplayText>{formatDistance(distanceM, i18n.language)}</DisplayText>
+  );
   return (
-    <View style={styles.summary}>
+    <View style={styles.row}>
       {progress ? (
         <CompassArrow bearingDeg={progress.bearingDeg} headingDeg={headingDeg} />
       ) : (
         <CategoryIcon category={place.category} size={CATEGORY_ICON_SIZE} />
       )}
-      <View accessible style={styles.texts}>
-        {distanceM !== undefined && (
-          <DisplayText>{formatDistance(distanceM, i18n.language)}</DisplayText>
-        )}
-        <TripText variant="bodyStrong" numberOfLines={2}>
-          {place.title}
-        </TripText>
-        <TripText variant="small" color="textSecondary">
-          {describeTrip(trip, t)}
-        </TripText>
+      <View style={styles.column}>
+        <View style={styles.row}>
+          <View style={styles.column}>{distanceText || texts}</View>
+          <IconButton icon="close" label={t('directions.end')} onPress={() => navigation.pop()} />
+        </View>
+        {distanceText && texts}
       </View>
-      <IconButton
-        icon="close"
-        label={t('directions.end')}
-        onPress={() => navigation.pop()}
-        style={styles.closeButton}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
-  closeButton: { alignSelf: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  column: { flex: 1, gap: SHAPE.shadowOffset },
 });
