@@ -38,6 +38,17 @@ describe('Map', () => {
     await expect.poll(() => handle.count(), POLL_OPTIONS).toBe(0);
   });
 
+  it('keeps the card through a visit to Place detail', async () => {
+    const { page } = await openPhone();
+    const card = page.getByRole('button').filter({ hasText: 'Withenford Castle' });
+    await getCastlePin(page).click();
+    await card.click();
+
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+    await expect(card.click({ trial: true })).resolves.toBeUndefined();
+  });
+
   it('keeps the card of a long press after the release', async () => {
     const { page } = await openPhone();
     const lookAroundButton = page.getByRole('button', { name: 'Look around from here' });

@@ -1,8 +1,14 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeOutDown } from 'react-native-reanimated';
+import Animated, {
+  FadeOutDown,
+  useAnimatedReaction,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Touchable } from '@/components/Touchable';
 import { MOTION_DURATION_MS, SCREEN_MARGIN, SHAPE, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/create-styles-hook';
@@ -10,6 +16,7 @@ import type { MapSelection } from '../../types';
 import { DroppedPinCard } from './DroppedPinCard';
 import { PlaceCard } from './PlaceCard';
 
+const CLOSED_INDEX = -1;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const EXIT_ANIMATION = FadeOutDown.duration(MOTION_DURATION_MS);
 /** A press that slips by less than this still reaches its button. */
@@ -28,6 +35,17 @@ export function SelectionSheet({
 }: SelectionSheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const sheetIndex = useSharedValue(CLOSED_INDEX);
+
+  // The library calls its `onClose` only after an animation, and not for a drag all the way down.
+  useAnimatedReaction(
+    () => sheetIndex.get() > CLOSED_INDEX,
+    (isOpen, wasOpen) => {
+      if (isFocused && wasOpen && !isOpen) scheduleOnRN(onClose);
+    },
+  );
+
   // The library's own parts have English labels, and hide the buttons from VoiceOver.
   return (
     <Animated.View
@@ -45,7 +63,7 @@ export function SelectionSheet({
         activeOffsetY={DRAG_THRESHOLDS}
         enableOverDrag={false}
         enablePanDownToClose
-        onClose={onClose}
+        animatedIndex={sheetIndex}
       >
         <BottomSheetView>
           <View

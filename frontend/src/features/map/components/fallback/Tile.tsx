@@ -3,6 +3,9 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TILE_SIZE } from '@/services/map-projection';
 
+/** Neighbours overlap, so that no seam opens between them at a fractional offset. */
+const DRAWN_SIZE = TILE_SIZE + 0.5;
+
 interface TileProps {
   uri: string;
   left: number;
@@ -26,5 +29,5 @@ export const Tile = memo(function Tile({ uri, left, top, landColor }: TileProps)
 });
 
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', width: TILE_SIZE, height: TILE_SIZE },
+  tile: { position: 'absolute', width: DRAWN_SIZE, height: DRAWN_SIZE },
 });
