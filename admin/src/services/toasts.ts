@@ -3,7 +3,11 @@ import { notifications } from '@mantine/notifications';
 const SUCCESS_DURATION_MS = 4000;
 const ERROR_DURATION_MS = 12_000;
 
-function showToast(message: string, color: 'success' | 'error', durationMs: number): void {
+function showToast(
+  message: string,
+  color: 'success' | 'warning' | 'error',
+  durationMs: number,
+): void {
   notifications.show({
     message,
     color,
@@ -14,6 +18,10 @@ function showToast(message: string, color: 'success' | 'error', durationMs: numb
 
 export function showSuccess(message: string): void {
   showToast(message, 'success', SUCCESS_DURATION_MS);
+}
+
+export function showWarning(message: string): void {
+  showToast(message, 'warning', ERROR_DURATION_MS);
 }
 
 export function showError(error: Error): void {

@@ -1,7 +1,7 @@
 import type { MapImport, MapImportStatus } from '@lookabout/domain';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { showError, showSuccess } from '@/services/toasts';
+import { showError, showSuccess, showWarning } from '@/services/toasts';
 import { fetchMapImport } from '../services/town.api';
 
 const QUERY_KEY = ['map-import'];
@@ -17,7 +17,10 @@ export function useMapImport(): UseQueryResult<MapImport | null> {
 
 function announceOutcome(status?: MapImportStatus): void {
   if (status?.state === 'failed') showError(new Error(`The map import failed. ${status.message}`));
-  if (status?.state === 'succeeded') showSuccess('The map and its places are published.');
+  if (status?.state !== 'succeeded') return;
+
+  showSuccess('The map and its places are published.');
+  if (status.result.holidayWarning) showWarning(status.result.holidayWarning);
 }
 
 /** When a running import ends, announces that on any screen and refetches all data. */
