@@ -46,7 +46,9 @@ export async function setUpConsoleApi(overrides: Partial<Config> = {}) {
       headers: { ...headers, 'Content-Type': 'application/octet-stream' },
       payload,
     });
-  return { ...testApp, headers, sendRequest, getJson, uploadFile };
+  const runSql = async (statement: string) =>
+    (await testApp.database.$client.query(statement)).rows;
+  return { ...testApp, headers, sendRequest, getJson, uploadFile, runSql };
 }
 
 export type ConsoleApi = Awaited<ReturnType<typeof setUpConsoleApi>>;

@@ -29,9 +29,12 @@ export async function editPlace(page: Page, name: string): Promise<void> {
   await page.getByRole('heading', { name }).waitFor();
 }
 
+/** Chooses with the keyboard in a searchable select. */
 export async function chooseOption(page: Page, label: string, optionName: string): Promise<void> {
-  await fillField(page, label, optionName);
-  await page.getByRole('option', { name: optionName, exact: true }).click();
+  await page.getByRole('textbox', { name: label, exact: true }).focus();
+  await page.getByRole('listbox').waitFor();
+  await page.keyboard.type(optionName);
+  await page.keyboard.press('Enter');
 }
 
 /** Drops a file on the screen's only dropzone. */

@@ -57,6 +57,13 @@ async function saveWithStatus(page: Page, status: number): Promise<void> {
   await page.getByRole('dialog').waitFor();
 }
 
+async function rewriteRequests(page: Page, urlPart: string, replacement: string): Promise<void> {
+  await page.route(
+    ({ href }) => href.includes(urlPart),
+    (route) => route.continue({ url: route.request().url().replace(urlPart, replacement) }),
+  );
+}
+
 const SCENARIOS_BY_NAME: Record<string, ConsoleScenario> = {
   setup: { path: '/', responses: { town: null }, variants: ['desktop', 'tablet'] },
   'setup-map': { path: '/', responses: { town: TOWN_WITHOUT_MAP, overview: EMPTY_OVERVIEW } },
@@ -80,6 +87,16 @@ const SCENARIOS_BY_NAME: Record<string, ConsoleScenario> = {
     async preparePage(page) {
       await page.getByLabel('Select all on this page').check();
       await clickButton(page, 'Delete');
+    },
+  },
+  'places-review': {
+    path: '/places?categoryId=pub',
+    responses: { overview: OVERVIEW_WITH_WARNINGS },
+    async preparePage(page) {
+      await rewriteRequests(page, 'status=review', 'status=published');
+      await page.getByText('To review').click();
+      await waitForText(page, 'still published');
+      await page.getByLabel('Select The Woolpack').check();
     },
   },
   'places-empty': { path: '/places', responses: { places: EMPTY_PAGE, overview: EMPTY_OVERVIEW } },
@@ -132,6 +149,15 @@ const SCENARIOS_BY_NAME: Record<string, ConsoleScenario> = {
     async preparePage(page) {
       await dropFile(page, 'new businesses.csv', SPREADSHEET);
       await page.getByText('Withen Canoe Hire', { exact: true }).hover();
+    },
+  },
+  'import-result': {
+    path: '/import',
+    async preparePage(page) {
+      await rewriteRequests(page, '/api/import?', '/api/import/preview?');
+      await dropFile(page, 'new businesses.csv', SPREADSHEET);
+      await clickButton(page, 'Import 2 places');
+      await waitForText(page, '2 places imported');
     },
   },
   'import-refused': {

@@ -20,13 +20,17 @@ it('leads from an empty database to a published town', async () => {
   const { page, fetchJson } = await openConsole('/');
 
   await fillField(page, 'Name of the town', 'Testford');
+  await chooseOption(page, 'Time zone', 'berlin');
   await page.getByLabel('Country', { exact: true }).selectOption('Germany');
   await clickButton(page, 'Save and continue');
   await dropFile(page, 'testford.osm', builder.toXml());
   await clickButton(page, 'Import the map');
   await waitForText(page, 'Testford is published');
 
-  expect((await fetchJson('/content')).places).toMatchObject([{ name: 'Linden' }]);
+  expect(await fetchJson('/content')).toMatchObject({
+    town: { timeZone: 'Europe/Berlin' },
+    places: [{ name: 'Linden' }],
+  });
 });
 
 it('imports a spreadsheet with a corrected column', async () => {

@@ -7,7 +7,6 @@ import {
   type ConsoleApi,
 } from '../../../../test/console-client';
 import { buildApp } from '../../../app';
-import { operators, operatorSessions, passwordAttempts } from '../../../models/operator';
 
 const NEW_PASSWORD = 'another long password';
 
@@ -64,7 +63,7 @@ describe('sign-in', () => {
   });
 
   it('stores the password as an Argon2id hash', async () => {
-    const [{ passwordHash }] = await api.database.select().from(operators);
+    const [{ password_hash: passwordHash }] = await api.runSql('select * from operators');
 
     expect(passwordHash).toMatch(/^\$argon2id\$/);
   });
@@ -72,7 +71,9 @@ describe('sign-in', () => {
 
 describe('a session', () => {
   it('is stored without its token', async () => {
-    const [{ tokenHash }] = await api.database.select().from(operatorSessions);
+    const [{ token_hash: tokenHash }] = await api.runSql(
+      'select token_hash from operator_sessions',
+    );
 
     expect(api.headers.cookie).not.toContain(tokenHash);
   });
@@ -84,7 +85,7 @@ describe('a session', () => {
   });
 
   it('expires', async () => {
-    await api.database.update(operatorSessions).set({ expiresAt: new Date(0) });
+    await api.runSql("update operator_sessions set expires_at = 'epoch'");
 
     expect(await getSessionStatus()).toBe(401);
   });
@@ -128,7 +129,7 @@ describe('throttling', () => {
 
   it('ends with its time window', async () => {
     await postWrongPasswords(10, '192.0.2.1');
-    await api.database.update(passwordAttempts).set({ expiresAt: new Date(0) });
+    await api.runSql("update password_attempts set expires_at = 'epoch'");
 
     expect((await postCredentials(api.app, {}, '192.0.2.1')).statusCode).toBe(200);
   });

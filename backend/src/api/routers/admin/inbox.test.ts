@@ -1,10 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { setUpConsoleApi, type ConsoleApi } from '../../../../test/console-client';
 import { buildFeedback } from '../../../../test/feedback-helpers';
-import { feedbackMessages } from '../../../models/feedback-message';
 import { submitFeedback } from '../../../services/feedback-messages';
-
-const FAILURE = { deliveryState: 'failed', lastError: 'Mailbox full' } as const;
 
 let api: ConsoleApi;
 let messageId: string;
@@ -12,12 +9,14 @@ let messageId: string;
 beforeEach(async () => {
   api = await setUpConsoleApi();
   messageId = await submitFeedback(api.database, buildFeedback());
-  await api.database.update(feedbackMessages).set(FAILURE);
+  await api.runSql(
+    "update feedback_messages set delivery_state = 'failed', last_error = 'Mailbox full'",
+  );
 });
 
 it('lists a message with its delivery state', async () => {
   expect((await api.getJson('/feedback')).items).toMatchObject([
-    { ...buildFeedback(), ...FAILURE },
+    { ...buildFeedback(), deliveryState: 'failed', lastError: 'Mailbox full' },
   ]);
 });
 

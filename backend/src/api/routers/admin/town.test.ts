@@ -4,7 +4,6 @@ import { ExtractBuilder } from '../../../../test/extract-builder';
 import { storeTown } from '../../../../test/store-content';
 import { startTestServer } from '../../../../test/test-server';
 import { waitUntil } from '../../../../test/wait-until';
-import { mapImports } from '../../../models/map-import';
 
 const BASICS = { name: 'Newford', timeZone: 'Europe/Paris', countryCode: 'FR', region: null };
 const LEGAL_TEXTS = { privacyPolicy: 'We do not track you.', legalNotice: '' };
@@ -78,7 +77,7 @@ describe('an uploaded extract', () => {
     await api.uploadFile(UPLOAD_PATH, 'not an extract');
     await runImportOnOtherInstance();
 
-    expect(await api.database.select().from(mapImports)).toMatchObject([{ content: null }]);
+    expect(await api.runSql('select content from map_imports')).toMatchObject([{ content: null }]);
   });
 
   it('is refused while another import runs', async () => {
@@ -95,7 +94,7 @@ describe('an uploaded extract', () => {
 
   it('is reported as interrupted without a heartbeat', async () => {
     await api.uploadFile(UPLOAD_PATH, buildExtractXml());
-    await api.database.update(mapImports).set({ updatedAt: new Date(0) });
+    await api.runSql("update map_imports set updated_at = 'epoch'");
 
     expect((await api.getJson('/map-import')).status.message).toContain('interrupted');
   });
