@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TabParams } from '@/constants/navigation';
@@ -16,6 +17,8 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
   const { selection, clearSelection } = selectionControl;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
+  // The sheet loses its snap point if it is laid out while hidden, so it opens anew on each focus.
+  const isFocused = useIsFocused();
   return (
     <View style={styles.screen}>
       <PlacesMap
@@ -30,7 +33,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
         selectionControl={selectionControl}
         onChangeHeight={setHeaderHeight}
       />
-      {selection && (
+      {selection && isFocused && (
         <SelectionSheet
           selection={selection}
           onChangeHeight={setSheetHeight}

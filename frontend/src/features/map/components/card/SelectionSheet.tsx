@@ -1,13 +1,8 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  FadeOutDown,
-  useAnimatedReaction,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Touchable } from '@/components/Touchable';
 import { MOTION_DURATION_MS, SCREEN_MARGIN, SHAPE, SPACING } from '@/constants/theme';
@@ -18,7 +13,6 @@ import { PlaceCard } from './PlaceCard';
 
 const CLOSED_INDEX = -1;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
-const EXIT_ANIMATION = FadeOutDown.duration(MOTION_DURATION_MS);
 /** A press that slips by less than this still reaches its button. */
 const DRAG_THRESHOLDS: [number, number] = [-SPACING.sm, SPACING.sm];
 
@@ -35,57 +29,50 @@ export function SelectionSheet({
 }: SelectionSheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const sheetIndex = useSharedValue(CLOSED_INDEX);
 
   // The library calls its `onClose` only after an animation, and not for a drag all the way down.
   useAnimatedReaction(
     () => sheetIndex.get() > CLOSED_INDEX,
     (isOpen, wasOpen) => {
-      if (isFocused && wasOpen && !isOpen) scheduleOnRN(onClose);
+      if (wasOpen && !isOpen) scheduleOnRN(onClose);
     },
   );
 
   // The library's own parts have English labels, and hide the buttons from VoiceOver.
   return (
-    <Animated.View
-      exiting={EXIT_ANIMATION}
-      pointerEvents="box-none"
-      style={StyleSheet.absoluteFill}
+    <BottomSheet
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      backgroundComponent={null}
+      handleComponent={null}
+      animationConfigs={ANIMATION_CONFIG}
+      activeOffsetY={DRAG_THRESHOLDS}
+      enableOverDrag={false}
+      enablePanDownToClose
+      animatedIndex={sheetIndex}
     >
-      <BottomSheet
-        accessible={false}
-        accessibilityLabel={null}
-        accessibilityRole={null}
-        backgroundComponent={null}
-        handleComponent={null}
-        animationConfigs={ANIMATION_CONFIG}
-        activeOffsetY={DRAG_THRESHOLDS}
-        enableOverDrag={false}
-        enablePanDownToClose
-        animatedIndex={sheetIndex}
-      >
-        <BottomSheetView>
-          <View
-            onLayout={({ nativeEvent }) => onChangeHeight(nativeEvent.layout.height)}
-            onAccessibilityEscape={onClose}
-            style={styles.sheet}
+      <BottomSheetView>
+        <View
+          onLayout={({ nativeEvent }) => onChangeHeight(nativeEvent.layout.height)}
+          onAccessibilityEscape={onClose}
+          style={styles.sheet}
+        >
+          <Touchable
+            aria-label={t('map.closeCard')}
+            hitSlop={SPACING.md}
+            onPress={onClose}
+            style={styles.handle}
           >
-            <Touchable
-              aria-label={t('map.closeCard')}
-              hitSlop={SPACING.md}
-              onPress={onClose}
-              style={styles.handle}
-            >
-              <View style={styles.handleBar} />
-            </Touchable>
-            <View aria-live="polite" style={styles.content}>
-              {place ? <PlaceCard place={place} /> : <DroppedPinCard coordinate={coordinate} />}
-            </View>
+            <View style={styles.handleBar} />
+          </Touchable>
+          <View aria-live="polite" style={styles.content}>
+            {place ? <PlaceCard place={place} /> : <DroppedPinCard coordinate={coordinate} />}
           </View>
-        </BottomSheetView>
-      </BottomSheet>
-    </Animated.View>
+        </View>
+      </BottomSheetView>
+    </BottomSheet>
   );
 }
 
