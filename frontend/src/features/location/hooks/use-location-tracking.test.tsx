@@ -1,3 +1,4 @@
+import { offsetCoordinate } from '@lookabout/domain';
 import { buildNearbyPlace, TOWN_CENTER } from '@lookabout/domain/test';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/render-app';
@@ -64,6 +65,21 @@ it('subscribes again after an error', async () => {
 
   expect(watchPosition).toHaveBeenCalledTimes(1);
 });
+
+it.each([
+  [2, '450 m'],
+  [4, '460 m'],
+])(
+  'after a displacement of %d m away from a place 454 m away shows "%s"',
+  async (distanceM, expectedText) => {
+    const place = buildNearbyPlace('Old Mill', { distanceM: 454, bearingDeg: 0 });
+    const app = await renderList({ content: { places: [place] } });
+
+    await app.location.setPosition(offsetCoordinate(TOWN_CENTER, 180, distanceM));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
 
 it('unsubscribes in the background', async () => {
   const app = await renderList();
