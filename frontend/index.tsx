@@ -4,7 +4,7 @@ import type { Adapters } from '@/adapters';
 import { createDeviceAdapters } from '@/adapters/device';
 import { defineSyncTask } from '@/adapters/device/background-task';
 import { App } from '@/app/App';
-import { runBackgroundSync } from '@/features/sync';
+import { runBackgroundTask } from '@/app/run-background-task';
 
 let sharedAdapters: Promise<Adapters> | undefined;
 
@@ -17,7 +17,7 @@ function getSharedAdapters(): Promise<Adapters> {
   return sharedAdapters;
 }
 
-defineSyncTask(async () => runBackgroundSync(await getSharedAdapters()));
+defineSyncTask(async () => runBackgroundTask(await getSharedAdapters()));
 
 registerRootComponent(() => (
   <SafeAreaProvider>

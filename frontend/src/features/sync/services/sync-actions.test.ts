@@ -1,7 +1,6 @@
 import { buildPlace, buildPlaceImage } from '@lookabout/domain/test';
 import { saveNote } from '@/features/favourites/services/favourites-repository';
 import { runStatement, selectRows } from '@/services/database/transaction';
-import { createFakeAdapters } from '../../../../test/fakes/adapters';
 import { resetStores } from '../../../../test/store-registry';
 import {
   buildArchive,
@@ -19,7 +18,7 @@ describe('runBackgroundSync', () => {
     [5, ['place-1']],
     [6, ['place-1', 'place-2']],
   ])('without a running app, %i hours after a sync, leaves %j', async (hourCount, expectedIds) => {
-    const adapters = createFakeAdapters();
+    const adapters = await createLoadedAdapters();
     await runBackgroundSync(adapters);
     adapters.contentApi.publishChanges({ places: [buildPlace({ id: 'place-2' })] });
     adapters.clock.addTime(hourCount * HOUR_MS);
@@ -42,7 +41,7 @@ describe('runBackgroundSync', () => {
     [true, null],
     [false, 'refused'],
   ] as const)('resolves to %s when the failure is %s', async (expected, failure) => {
-    const adapters = createFakeAdapters();
+    const adapters = await createLoadedAdapters();
     adapters.contentApi.setFailure(failure);
 
     expect(await runBackgroundSync(adapters)).toBe(expected);

@@ -1,5 +1,4 @@
 import { OFFLINE_DIRECTORY } from '@/features/content';
-import { migrateDatabase } from '@/services/database/migrations';
 import { useDownloads, useSync } from '../store';
 import type { SyncAdapters } from '../types';
 import { startDownloads, stopDownloads } from './downloads/download-runner';
@@ -33,10 +32,7 @@ export async function runAutomaticSync(adapters: SyncAdapters): Promise<void> {
 
 /** Works with or without a running app. Resolves to whether the content is up to date. */
 export async function runBackgroundSync(adapters: SyncAdapters): Promise<boolean> {
-  if (!useSync.getState().isLoaded) {
-    await migrateDatabase(adapters.sqlite);
-    await loadSyncedData(adapters);
-  }
+  if (!useSync.getState().isLoaded) await loadSyncedData(adapters);
   await runAutomaticSync(adapters);
   return useSync.getState().status !== 'failed';
 }
