@@ -23,6 +23,13 @@ const INSERT_NOTICES_FOR_ALL_FAVOURITES = `
 const DELETE_NOTICES_FOR_EXISTING_PLACES =
   'DELETE FROM removal_notices WHERE place_id IN (SELECT id FROM places)';
 
+// A change of the server's public address changes no place, so no delta repeats their image URLs.
+const UPDATE_IMAGE_BASE_URL = `
+  UPDATE images
+  SET url = replace(url, old_url, new_url), thumbnail_url = replace(thumbnail_url, old_url, new_url)
+  FROM (SELECT details_json ->> 'webGuideUrl' AS old_url, ? AS new_url FROM town)
+  WHERE old_url <> new_url`;
+
 const UPDATE_SYNC_STATE = `
   UPDATE sync_state
   SET content_version = ?, revision_id = ?, last_sync_at = ?, status = 'idle', last_error = NULL`;
@@ -71,6 +78,7 @@ export function storeFeed(
   syncTimeMs: number,
 ): Promise<void> {
   return runTransaction(sqlite, async () => {
+    await sqlite.runAsync(UPDATE_IMAGE_BASE_URL, [feed.town?.webGuideUrl ?? null]);
     await sqlite.execAsync(INSERT_NOTICES_FOR_ALL_FAVOURITES);
     await replacePlaces(sqlite, feed);
     await sqlite.execAsync(DELETE_NOTICES_FOR_EXISTING_PLACES);

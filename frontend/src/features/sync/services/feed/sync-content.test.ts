@@ -1,5 +1,6 @@
 import {
   buildCategory,
+  buildContentFeed,
   buildOpeningHours,
   buildPlace,
   buildPlaceImage,
@@ -118,6 +119,24 @@ describe('a delta', () => {
     await syncContent(adapters);
 
     expect(adapters.contentApi.requests[1]).toEqual({ contentVersion: 7, revisionId: 'abc' });
+  });
+
+  it("updates stored image URLs when the server's public address changes", async () => {
+    const adapters = await createSyncedAdapters({ content: { images: [buildPlaceImage()] } });
+    jest.spyOn(adapters.contentApi, 'fetchContent').mockResolvedValue(
+      buildContentFeed({
+        isFullSnapshot: false,
+        places: [],
+        town: buildTown({ webGuideUrl: 'https://new.example' }),
+      }),
+    );
+
+    await syncContent(adapters);
+
+    expect(useContent.getState().places[0].images[0]).toMatchObject({
+      url: 'https://new.example/files/image-1.jpg',
+      thumbnailUrl: 'https://new.example/files/image-1-thumbnail.jpg',
+    });
   });
 
   it('keeps the places that it does not mention', async () => {

@@ -28,11 +28,12 @@ async function fetchFeed({ contentApi, network }: SyncAdapters): Promise<Content
 
 async function applyFeed({ clock, sqlite }: SyncAdapters, feed: ContentFeed): Promise<void> {
   const isNewRevision = feed.revisionId !== useSync.getState().revisionId;
+  const isNewBaseUrl = feed.town?.webGuideUrl !== useContent.getState().town?.webGuideUrl;
   await storeFeed(sqlite, feed, clock.getTimeMs());
-  if (isNewRevision) {
+  if (isNewRevision || isNewBaseUrl) {
     await loadStoredContent(sqlite);
     await loadFavourites(sqlite);
-    // An active run was planned from the previous revision.
+    // An active run was planned from the previous content.
     stopDownloads();
   } else {
     // The town's UTC offsets change with the date, without a new revision.
