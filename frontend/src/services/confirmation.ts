@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface Confirmation {
@@ -14,6 +15,8 @@ export const useConfirmationStore = create<{ confirmation: Confirmation | null }
 
 /** Asks before a destructive action. */
 export function requestConfirmation(confirmation: Confirmation): void {
+  // An open keyboard would cover the sheet.
+  Keyboard.dismiss();
   useConfirmationStore.setState({ confirmation });
 }
 

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { logError } from './logger';
 
@@ -22,6 +22,8 @@ export function hideToast(): void {
 export function reportRejection(promise: Promise<unknown>, failureMessage: string): void {
   promise.catch((error: unknown) => {
     logError(`Action with failureMessage "${failureMessage}"`, error);
+    // An open keyboard would cover the toast.
+    Keyboard.dismiss();
     showToast({ message: failureMessage });
   });
 }

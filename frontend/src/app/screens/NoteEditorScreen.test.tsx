@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { renderApp } from '../../../test/render-app';
 import { enterText, pressControl } from '../../../test/screen-actions';
 
@@ -102,4 +103,32 @@ it('keeps the text and says so when the save fails', async () => {
 
   expect(screen.getByText(/could not be saved/)).toBeVisible();
   expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Go early');
+});
+
+it('closes the keyboard, which would cover the message of a failed save', async () => {
+  const app = await typeNote('Go early');
+  await app.sqlite.execAsync('PRAGMA query_only = ON');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressControl('Save');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it('closes the keyboard, which would cover the discard confirmation', async () => {
+  await typeNote('Go early');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressControl('Back');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it('goes back one screen after a double tap on Save', async () => {
+  await typeNote('Go early');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('Save');
+
+  expect(screen.getByRole('button', { name: 'Edit note' })).toBeVisible();
 });

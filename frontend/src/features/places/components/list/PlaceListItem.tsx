@@ -1,7 +1,7 @@
 import { formatDistance, type CatalogPlace } from '@lookabout/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { CardSegment } from '@/components/CardSegment';
 import { SectionLabel } from '@/components/SectionLabel';
 import { TextButton } from '@/components/TextButton';
@@ -24,13 +24,13 @@ const PlaceSegment = memo(function PlaceSegment({
   ...segmentProps
 }: PlaceSegmentProps): ReactElement {
   const navigation = useAppNavigation();
+  const openPlace = (): void => {
+    Keyboard.dismiss();
+    navigation.navigate('PlaceDetail', { placeId: place.id });
+  };
   return (
     <CardSegment {...segmentProps}>
-      <PlaceRow
-        place={place}
-        distanceLabel={distanceLabel}
-        onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-      />
+      <PlaceRow place={place} distanceLabel={distanceLabel} onPress={openPlace} />
     </CardSegment>
   );
 });
