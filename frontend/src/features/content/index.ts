@@ -4,6 +4,6 @@ export { useImageUri } from './hooks/use-image-uri';
 export { useTownTime } from './hooks/use-town-time';
 export { getImageFile } from './services/image-file';
 export { loadContent } from './services/load-content';
-export { getPhoneOffset } from './services/phone-offset';
+export { toPhoneDateTime } from './services/phone-time';
 export { useContent, useImageCache } from './store';
 export type { Content, ImageFile, ImageVariant } from './types';

@@ -1,3 +1,4 @@
+import { getDatePart } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,8 @@ import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { SPACING } from '@/constants/theme';
 import { useAdapters } from '@/contexts/adapters-context';
+import { toPhoneDateTime } from '@/features/content';
+import { formatDayAndMonth } from '@/features/places';
 import { reportRejection } from '@/services/toast';
 import { requeueMessage } from '../services/feedback-repository';
 import { useFeedbackStore, type FeedbackMessage } from '../store';
@@ -17,16 +20,14 @@ const PREVIEW_LINE_COUNT = 4;
 
 function MessageRow({ message }: { message: FeedbackMessage }): ReactElement {
   const { sqlite } = useAdapters();
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const localDate = getDatePart(toPhoneDateTime(Date.parse(message.createdAt)));
   return (
     <View style={styles.row}>
       <View style={styles.titleLine}>
         <AppText variant="smallStrong">{t(`feedback.topics.${message.topic}`)}</AppText>
         <AppText variant="caption" color="textSecondary" style={styles.date}>
-          {new Date(message.createdAt).toLocaleDateString(i18n.language, {
-            day: 'numeric',
-            month: 'short',
-          })}
+          {formatDayAndMonth(localDate, t)}
         </AppText>
         <Badge label={t(`feedback.states.${message.state}`)} tone={STATE_TONES[message.state]} />
       </View>

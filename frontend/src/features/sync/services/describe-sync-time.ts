@@ -1,11 +1,7 @@
-import { countDaysBetween, getDatePart, getTimePart, toLocalDateTime } from '@lookabout/domain';
+import { countDaysBetween, getDatePart, getTimePart } from '@lookabout/domain';
 import type { TFunction } from 'i18next';
-import { getPhoneOffset } from '@/features/content';
+import { toPhoneDateTime } from '@/features/content';
 import { formatDayAndMonth } from '@/features/places';
-
-function toPhoneDateTime(timeMs: number): string {
-  return toLocalDateTime(timeMs, [getPhoneOffset(timeMs)]);
-}
 
 function describeDay(localDate: string, currentDate: string, t: TFunction): string {
   const dayCount = countDaysBetween(localDate, currentDate);
