@@ -6,7 +6,7 @@ import { showToast } from '@/services/toast';
 import type { IconName } from './Icon';
 import { Row } from './Row';
 
-const WEB_SCHEME = /^https?:\/\//;
+const WEB_SCHEME_OR_TRAILING_SLASH = /^https?:\/\/|\/$/g;
 
 /** A row that copies `text` to the clipboard when pressed. */
 export function CopyableRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -19,7 +19,7 @@ export function CopyableRow({ icon, text }: { icon: IconName; text: string }): R
   return (
     <Row
       icon={icon}
-      label={text.replace(WEB_SCHEME, '')}
+      label={text.replace(WEB_SCHEME_OR_TRAILING_SLASH, '')}
       actionIcon="content-copy"
       accessibilityHint={t('common.copy')}
       onPress={() => logRejection('copyText', copyText())}
