@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app';
 import { enterText, pressControl } from '../../../test/screen-actions';
 
@@ -34,6 +34,32 @@ it('sends the topic, message and reply address', async () => {
   expect(app.feedbackApi.getReceivedFeedback()).toEqual([
     { topic: 'technical', body: MESSAGE, replyEmail: 'ada@example.org' },
   ]);
+});
+
+it('sends one message for a double tap on Send', async () => {
+  const app = await typeMessage();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressControl('Send');
+  await advanceMinutes(app, 2);
+
+  expect(app.feedbackApi.getReceivedFeedback()).toHaveLength(1);
+});
+
+it('disables Send once the message has left the form', async () => {
+  await typeMessage();
+
+  await pressControl('Send');
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('lists a message with its date', async () => {
+  await typeMessage();
+
+  await pressControl('Send');
+
+  expect(screen.getByText('11 Jan')).toBeVisible();
 });
 
 it('refuses a message of nine characters', async () => {

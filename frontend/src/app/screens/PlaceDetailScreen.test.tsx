@@ -46,6 +46,22 @@ describe('contact actions', () => {
     expect(screen.getByText('No app on this phone can open that.')).toBeVisible();
   });
 
+  it('keeps Call enabled while only the backend is unreachable', async () => {
+    const app = await renderDetail(CONTACT_FIELDS);
+    app.contentApi.setFailure('unreachable');
+    app.clock.addTime(SEVEN_HOURS_MS);
+
+    await app.relaunchApp({ placeId: 'place-1' });
+
+    expect(screen.getByRole('button', { name: 'Call' })).toBeEnabled();
+  });
+
+  it('shows a website without its scheme and trailing slash', async () => {
+    await renderDetail({ website: 'https://example.org/visit/' });
+
+    expect(screen.getByText('example.org/visit')).toBeVisible();
+  });
+
   it('copies the phone number while offline', async () => {
     const app = await renderDetail(CONTACT_FIELDS);
     await app.network.setConnection('offline');
@@ -117,6 +133,22 @@ it('fills in Contact for a report', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(
     /Wrong information about: Town Museum/,
   );
+});
+
+it('disables Send until a report says what is wrong', async () => {
+  await renderDetail();
+
+  await pressControl('Report wrong information');
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('opens the place of a deep link once a failed first download succeeds', async () => {
+  const app = await renderApp({ placeId: 'place-1', connection: 'offline' });
+
+  await app.network.setConnection('wifi');
+
+  expect(await screen.findByRole('heading', { name: 'Town Museum' })).toBeVisible();
 });
 
 it('leads back from a deep link to the tabs', async () => {

@@ -45,7 +45,8 @@ export function ContactForm({ initialTopic, initialBody }: ContactFormProps): Re
     name: 'topic',
   }).field;
   const typedBody = useWatch({ control, name: 'body' }).trim();
-  useDiscardConfirmation(typedBody !== '' && typedBody !== initialBody.trim());
+  const hasUserText = typedBody !== '' && typedBody !== initialBody.trim();
+  useDiscardConfirmation(hasUserText);
 
   const submitMessage = handleSubmit(async (values) => {
     await queueMessage(adapters, { ...values, replyEmail: values.replyEmail || null });
@@ -94,7 +95,7 @@ export function ContactForm({ initialTopic, initialBody }: ContactFormProps): Re
       <Button
         icon="send"
         label={t('feedback.send')}
-        disabled={formState.isSubmitting}
+        disabled={!hasUserText || formState.isSubmitting}
         onPress={() => reportRejection(submitMessage(), t('common.saveFailed'))}
       />
     </View>
