@@ -14,7 +14,7 @@ export function NoteSection({ note, onEdit }: { note: Note; onEdit: () => void }
           icon="note-text-outline"
           label={note.text}
           actionIcon="pencil-outline"
-          accessibilityHint={t('favourites.note.edit')}
+          accessibilityHint={t('favourites.note.editHint')}
           onPress={onEdit}
         />
       </Card>
