@@ -20,6 +20,7 @@ export interface SimulatorState extends DevicePose {
   hasLocationServices: boolean;
   hasCompass: boolean;
   hasCamera: boolean;
+  hasScreenReader: boolean;
   clockOffsetMs: number;
   timeZone: string;
 }
@@ -37,6 +38,7 @@ export const INITIAL_SIMULATOR_STATE: SimulatorState = {
   hasLocationServices: true,
   hasCompass: true,
   hasCamera: true,
+  hasScreenReader: false,
   clockOffsetMs: 0,
   timeZone: SAMPLE_TOWN.timeZone,
 };

@@ -1,6 +1,7 @@
 import { deviceSystem } from '@/adapters/device/system';
 import type { SystemAdapter } from '@/adapters/system';
 import { showToast, type Toast } from '@/services/toast';
+import { useSimulator, watchSimulator } from '../simulator/store';
 
 function describeSystemAction(description: string, action?: Toast['action']): Promise<void> {
   showToast({ message: `A phone would ${description}`, action });
@@ -15,6 +16,8 @@ export const previewSystem: SystemAdapter = {
   shareText: (text) => describeSystemAction(`share: ${text}`),
   playHaptic: () => undefined,
   setKeepAwake: () => undefined,
-  // react-native-web always reports a screen reader.
-  isScreenReaderEnabled: () => Promise.resolve(false),
+  watchScreenReader(onChange) {
+    onChange(useSimulator.getState().hasScreenReader);
+    return watchSimulator(['hasScreenReader'], ({ hasScreenReader }) => onChange(hasScreenReader));
+  },
 };

@@ -1,10 +1,10 @@
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { listGroups, listLabels } from '@/features/camera/services/arrange-markers';
 import {
+  computeBaselineY,
   computeGroupLeft,
-  computeHorizonY,
   computeLabelLeft,
-  computeLeaderLength,
+  computeRowOffset,
   GROUP_TOP_OFFSET,
   projectBearing,
   type OverlayMetrics,
@@ -29,20 +29,20 @@ export function listMarkerBoxes(
 ): MarkerBox[] {
   const view = selectView(markers, pose);
   if (view.kind !== 'markers') return [];
-  const horizonY = computeHorizonY(pose.pitchDeg, metrics);
+  const baselineY = computeBaselineY(pose.pitchDeg, metrics);
   const getAnchorX = (bearingDeg: number) => projectBearing(bearingDeg, pose.headingDeg, metrics);
 
-  const labelBoxes = listLabels(view.markers).map(({ place, bearingDeg, row, neighborAngles }) => ({
+  const labelBoxes = listLabels(view.markers).map(({ place, bearingDeg, row }) => ({
     placeIds: [place.id],
-    left: computeLabelLeft(getAnchorX(bearingDeg), labelWidth, neighborAngles, metrics),
-    top: horizonY - computeLeaderLength(row, metrics) - metrics.labelHeight,
+    left: computeLabelLeft(getAnchorX(bearingDeg), labelWidth, metrics),
+    top: baselineY - computeRowOffset(row, metrics) - metrics.maxLabelHeight / 2,
     width: labelWidth,
-    height: metrics.labelHeight,
+    height: metrics.maxLabelHeight,
   }));
   const groupBoxes = listGroups(view.markers, metrics).map((group, index, groups) => ({
     placeIds: group.markers.map(({ place }) => place.id),
     left: computeGroupLeft(getAnchorX(group.bearingDeg), index, groups.length, metrics),
-    top: horizonY + GROUP_TOP_OFFSET,
+    top: baselineY + GROUP_TOP_OFFSET,
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
   }));

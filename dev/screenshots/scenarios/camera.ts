@@ -15,6 +15,8 @@ async function openLookAround(phone: Phone): Promise<void> {
 const cameraScenarios: Scenario[] = [
   { name: 'camera' },
   { name: 'camera-tilted', simulator: { pitchDeg: 10, rollDeg: 12 } },
+  { name: 'camera-pointing-down', simulator: { pitchDeg: -25 } },
+  { name: 'camera-screen-reader', simulator: { hasScreenReader: true } },
   { name: 'camera-filtered', settings: { activeCategoryIds: ['sights'] } },
   {
     name: 'camera-group-list',

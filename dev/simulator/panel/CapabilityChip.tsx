@@ -6,7 +6,7 @@ import { updateSimulator, useSimulator } from '../store';
 
 interface CapabilityChipProps {
   label: string;
-  field: 'hasLocationServices' | 'hasCompass' | 'hasCamera';
+  field: 'hasLocationServices' | 'hasCompass' | 'hasCamera' | 'hasScreenReader';
 }
 
 export function CapabilityChip({ label, field }: CapabilityChipProps): ReactElement {

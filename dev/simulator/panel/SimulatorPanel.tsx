@@ -53,6 +53,7 @@ export function SimulatorPanel(): ReactElement {
             <CapabilityChip label="Location" field="hasLocationServices" />
             <CapabilityChip label="Compass" field="hasCompass" />
             <CapabilityChip label="Camera" field="hasCamera" />
+            <CapabilityChip label="Screen reader" field="hasScreenReader" />
           </View>
         </View>
         <Button
@@ -69,5 +70,5 @@ export function SimulatorPanel(): ReactElement {
 const styles = StyleSheet.create({
   panel: { width: PANEL_WIDTH, maxHeight: '95%' },
   content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
-  chips: { flexDirection: 'row', justifyContent: 'space-between' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './subscription';
+
 export interface SystemAdapter {
   /** Rejects when no installed app handles `url`. */
   openUrl: (url: string) => Promise<void>;
@@ -6,7 +8,8 @@ export interface SystemAdapter {
   copyText: (text: string) => Promise<void>;
   playHaptic: () => void;
   setKeepAwake: (isEnabled: boolean) => void;
-  isScreenReaderEnabled: () => Promise<boolean>;
+  /** Reports the current state, then each change. */
+  watchScreenReader: (onChange: (isEnabled: boolean) => void) => Unsubscribe;
   /** ISO 639 codes, the most preferred first. */
   getLanguageCodes: () => string[];
 }

@@ -6,7 +6,9 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { TabParams } from '@/constants/navigation';
-import { createTextShadow, ICON_SIZES, SHAPE, SPACING } from '@/constants/theme';
+import { createTextShadow, ICON_SIZES, SHAPE, SPACING, THEMES } from '@/constants/theme';
+import { ThemeContext, useTheme } from '@/contexts/theme-context';
+import { useLiveOverlayStatus } from '@/features/camera';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 
 const TAB_HEIGHT = 56;
@@ -21,7 +23,7 @@ const TAB_ICONS: Record<keyof TabParams, { idle: IconName; selected: IconName }>
   More: { idle: 'dots-horizontal-circle-outline', selected: 'dots-horizontal-circle' },
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+function TabList({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -65,6 +67,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         );
       })}
     </View>
+  );
+}
+
+/** Takes the dark tokens under the camera's picture, in either theme. */
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  const { routes, index } = props.state;
+  const theme = useTheme();
+  const isOverlayMounted = useLiveOverlayStatus((status) => status.isMounted);
+  const isUnderOverlay = isOverlayMounted && routes[index].name === 'Camera';
+  return (
+    <ThemeContext value={isUnderOverlay ? THEMES.dark : theme}>
+      <TabList {...props} />
+    </ThemeContext>
   );
 }
 

@@ -1,4 +1,7 @@
+import { createEmitter } from './emitter';
+
 export function createFakeSystem(languageCodes = ['en']) {
+  const screenReaderChanges = createEmitter<boolean>();
   return {
     openUrl: jest.fn(async (_url: string) => {}),
     openSettings: jest.fn(async () => {}),
@@ -6,7 +9,8 @@ export function createFakeSystem(languageCodes = ['en']) {
     copyText: jest.fn(async (_text: string) => {}),
     playHaptic: jest.fn(),
     setKeepAwake: jest.fn(),
-    isScreenReaderEnabled: jest.fn(async () => false),
+    watchScreenReader: screenReaderChanges.subscribe,
+    setScreenReaderEnabled: screenReaderChanges.emit,
     getLanguageCodes: jest.fn(() => languageCodes),
   };
 }

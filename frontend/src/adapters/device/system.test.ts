@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openURL } from 'expo-linking';
 import { getLocales, type Locale } from 'expo-localization';
-import { Share } from 'react-native';
+import { AccessibilityInfo, Share } from 'react-native';
 import { deviceSystem } from './system';
 
 jest.mock('expo-clipboard');
@@ -50,6 +50,14 @@ describe('deviceSystem', () => {
     deviceSystem.setKeepAwake(isEnabled);
 
     expect(expectedFunction).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a screen reader that is already on', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+    const isEnabled = await new Promise((resolve) => deviceSystem.watchScreenReader(resolve));
+
+    expect(isEnabled).toBe(true);
   });
 
   it('omits a locale without a language code', () => {

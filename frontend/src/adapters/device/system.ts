@@ -21,6 +21,10 @@ export const deviceSystem: SystemAdapter = {
   playHaptic: () => logRejection('playHaptic', impactAsync(ImpactFeedbackStyle.Light)),
   setKeepAwake: (isEnabled) =>
     logRejection('setKeepAwake', isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
-  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  watchScreenReader(onChange) {
+    logRejection('watchScreenReader', AccessibilityInfo.isScreenReaderEnabled().then(onChange));
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', onChange);
+    return () => subscription.remove();
+  },
   getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
 };

@@ -30,7 +30,7 @@ function listMarkerDescriptions() {
 it('faces the nearest sight, measured from the place and without location', async () => {
   await openLookAround();
 
-  expect(listMarkerDescriptions()).toEqual(['Old Mill, 300 metres, ahead']);
+  expect(listMarkerDescriptions()).toEqual(['Old Mill, 300 metres']);
 });
 
 it('turns right when the picture is dragged to the left', async () => {
@@ -43,7 +43,7 @@ it('turns right when the picture is dragged to the left', async () => {
   ]);
   await flushPendingWork();
 
-  expect(listMarkerDescriptions()).toEqual(['The Kettle, 50 metres, ahead']);
+  expect(listMarkerDescriptions()).toEqual(['The Kettle, 50 metres']);
 });
 
 it('turns with a button', async () => {
@@ -51,7 +51,7 @@ it('turns with a button', async () => {
 
   await pressControl('Turn right');
 
-  expect(listMarkerDescriptions()).toEqual(['The Kettle, 50 metres, ahead']);
+  expect(listMarkerDescriptions()).toEqual(['The Kettle, 50 metres']);
 });
 
 it('has no marker for the place at its origin', async () => {

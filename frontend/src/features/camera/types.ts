@@ -12,6 +12,7 @@ export interface ViewPose {
 export type SharedPose = DerivedValue<ViewPose | null>;
 
 export type Side = 'left' | 'right';
+export type Direction = Side | 'ahead';
 
 /** A place as seen from one position. */
 export interface Marker {
@@ -22,10 +23,6 @@ export interface Marker {
   row: number | null;
 }
 
-export interface VisibleMarker extends Marker {
-  direction: Side | 'ahead';
-}
-
 /** What the overlay shows at one pose. */
 export type OverlayView =
   | { kind: 'noPose' | 'phoneFlat' | 'noneInRadius' }
@@ -33,7 +30,7 @@ export type OverlayView =
   | {
       kind: 'markers';
       /** Nearest first. */
-      markers: VisibleMarker[];
+      markers: Marker[];
       /** Includes the places beyond `MAX_MARKER_COUNT`. */
       inViewCount: number;
     };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflinePill } from '@/components/OfflinePill';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
@@ -17,7 +17,9 @@ import {
 import { updateSettings, useSettings } from '@/features/settings';
 import { SIGHTS_CATEGORY_ID } from '../constants';
 import { useCameraPose } from '../hooks/use-orientation';
+import { useOverlayMetrics } from '../hooks/use-overlay-metrics';
 import { useSteadyPosition } from '../hooks/use-steady-position';
+import { useLiveOverlayStatus } from '../store';
 import { PlaceOverlay } from './PlaceOverlay';
 
 function storeRadius(radiusM: number): void {
@@ -45,6 +47,12 @@ export function LiveOverlay(): ReactElement {
   const { places } = useFilteredPlaces();
   const radiusM = useSettings((settings) => settings.radiusM);
   const canSelectSights = useCanSelectSights();
+  const layout = useOverlayMetrics();
+
+  useLayoutEffect(() => {
+    useLiveOverlayStatus.setState({ isMounted: true });
+    return () => useLiveOverlayStatus.setState({ isMounted: false });
+  }, []);
 
   const header = (
     <View style={styles.header}>
@@ -58,6 +66,7 @@ export function LiveOverlay(): ReactElement {
   );
   return (
     <PlaceOverlay
+      layout={layout}
       pose={pose}
       origin={origin}
       places={places}

@@ -26,8 +26,8 @@ export function OverlayFrame({
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.picture} onLayout={layoutHandlers.onPictureLayout}>
-      {scene}
       <Scrim edge="top" height={insets.top + SCRIM_HEIGHT} />
+      {scene}
       <View style={{ paddingTop: insets.top }}>{header}</View>
       <View style={styles.freeArea} onLayout={layoutHandlers.onFreeAreaLayout}>
         {children}

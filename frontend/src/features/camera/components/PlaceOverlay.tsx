@@ -2,12 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/contexts/adapters-context';
 import { PlaceListSheet, type CatalogPlace } from '@/features/places';
-import { useIsScreenReaderEnabled } from '../hooks/use-is-screen-reader-enabled';
+import { useIsScreenReaderEnabled } from '@/hooks/use-is-screen-reader-enabled';
 import { useOpenPlace } from '../hooks/use-open-place';
-import { useOverlayMetrics } from '../hooks/use-overlay-metrics';
+import type { OverlayLayout } from '../hooks/use-overlay-metrics';
 import { useOverlayView, type OverlayInput } from '../hooks/use-overlay-view';
 import { listGroups, type MarkerGroup } from '../services/arrange-markers';
-import type { OverlayMetrics } from '../services/overlay-geometry';
 import { MarkerLimitNotice } from './controls/MarkerLimitNotice';
 import { OverlayFooter, type OverlayFooterProps } from './controls/OverlayFooter';
 import { OverlayHint } from './controls/OverlayHint';
@@ -19,13 +18,14 @@ import { ScreenReaderList } from './markers/ScreenReaderList';
 import { OverlayFrame } from './OverlayFrame';
 
 interface PlaceOverlayProps extends OverlayInput, OverlayFooterProps {
+  layout: OverlayLayout;
   header: ReactNode;
   onRadiusChange: (radiusM: number) => void;
   onClearFilter: () => void;
   /** Null if the Sights filter would change nothing. */
   onShowSights: (() => void) | null;
   /** Wraps the marker layer, for a screen that draws its own picture. */
-  renderScene?: (markerLayer: ReactNode, metrics: OverlayMetrics) => ReactNode;
+  renderScene?: (markerLayer: ReactNode) => ReactNode;
 }
 
 /** The markers, hints, radar and radius slider that Camera and Look around share. */
@@ -35,7 +35,7 @@ export function PlaceOverlay(props: PlaceOverlayProps): ReactElement {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const { metrics, layoutHandlers } = useOverlayMetrics();
+  const { metrics, layoutHandlers } = props.layout;
   const { markers, view } = useOverlayView(props, metrics);
   const [listedPlaces, setListedPlaces] = useState<CatalogPlace[] | null>(null);
   const markerView = view.kind === 'markers' ? view : null;
@@ -49,20 +49,26 @@ export function PlaceOverlay(props: PlaceOverlayProps): ReactElement {
     openPlace(place);
   };
 
+  const groupMarkers = listGroups(markerView?.markers ?? [], metrics).map(
+    (group, index, groups) => (
+      <GroupMarker
+        key={group.sectorIndex}
+        group={group}
+        groupIndex={index}
+        groupCount={groups.length}
+        pose={pose}
+        metrics={metrics}
+        onPress={() => openGroup(group)}
+      />
+    ),
+  );
   const markerLayer = markerView && !isScreenReaderEnabled && (
-    <MarkerLayer markers={markerView.markers} pose={pose} metrics={metrics}>
-      {listGroups(markerView.markers, metrics).map((group, index, groups) => (
-        <GroupMarker
-          key={group.sectorIndex}
-          group={group}
-          groupIndex={index}
-          groupCount={groups.length}
-          pose={pose}
-          metrics={metrics}
-          onPress={() => openGroup(group)}
-        />
-      ))}
-    </MarkerLayer>
+    <MarkerLayer
+      markers={markerView.markers}
+      groupMarkers={groupMarkers}
+      pose={pose}
+      metrics={metrics}
+    />
   );
   const notice = markerView && (
     <MarkerLimitNotice inViewCount={markerView.inViewCount} onShowSights={props.onShowSights} />
@@ -72,7 +78,7 @@ export function PlaceOverlay(props: PlaceOverlayProps): ReactElement {
       <Radar markers={markers} radiusM={radiusM} pose={pose} />
       <RadiusControl
         radiusM={radiusM}
-        markerCount={markerView?.markers.length ?? 0}
+        inViewCount={markerView?.inViewCount ?? 0}
         onChange={onRadiusChange}
       />
     </OverlayFooter>
@@ -81,11 +87,13 @@ export function PlaceOverlay(props: PlaceOverlayProps): ReactElement {
   return (
     <OverlayFrame
       layoutHandlers={layoutHandlers}
-      scene={renderScene ? renderScene(markerLayer, metrics) : markerLayer}
+      scene={renderScene ? renderScene(markerLayer) : markerLayer}
       header={props.header}
       footer={footer}
     >
-      {markerView && isScreenReaderEnabled && <ScreenReaderList markers={markerView.markers} />}
+      {markerView && isScreenReaderEnabled && (
+        <ScreenReaderList markers={markerView.markers} pose={pose} />
+      )}
       {origin && (
         <OverlayHint
           view={view}

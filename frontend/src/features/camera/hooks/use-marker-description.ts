@@ -1,11 +1,11 @@
 import { formatDistance } from '@lookabout/domain';
 import { useTranslation } from 'react-i18next';
-import type { VisibleMarker } from '../types';
+import type { Marker } from '../types';
 
-/** The screen reader's text, with the unit in full: "Old Mill, 90 metres, ahead". */
-export function useMarkerDescription({ place, distanceM, direction }: VisibleMarker): string {
+/** The screen reader's text, with the unit in full: "Old Mill, 90 metres". */
+export function useMarkerDescription({ place, distanceM }: Marker): string {
   const { t, i18n } = useTranslation();
   const [value, unit] = formatDistance(distanceM, i18n.language).split(' ');
   const distance = t(unit === 'km' ? 'camera.kilometres' : 'camera.metres', { value });
-  return `${place.title}, ${distance}, ${t(`camera.direction.${direction}`)}`;
+  return `${place.title}, ${distance}`;
 }

@@ -8,6 +8,11 @@ export interface LayoutHandlers {
   onFreeAreaLayout: (event: LayoutChangeEvent) => void;
 }
 
+export interface OverlayLayout {
+  metrics: OverlayMetrics;
+  layoutHandlers: LayoutHandlers;
+}
+
 /** Starts at the window's rectangle, and ignores the empty layout of a hidden screen. */
 function useLayoutRectangle(): [LayoutRectangle, (event: LayoutChangeEvent) => void] {
   const [rectangle, setRectangle] = useState(useSafeAreaFrame());
@@ -17,13 +22,16 @@ function useLayoutRectangle(): [LayoutRectangle, (event: LayoutChangeEvent) => v
   return [rectangle, storeLayout];
 }
 
-/** Measures the `OverlayFrame` that receives `layoutHandlers`. */
-export function useOverlayMetrics(): { metrics: OverlayMetrics; layoutHandlers: LayoutHandlers } {
+/**
+ * Measures the `OverlayFrame` that receives `layoutHandlers`. The markers leave `reservedHeight`
+ * free above its footer.
+ */
+export function useOverlayMetrics(reservedHeight = 0): OverlayLayout {
   const { fontScale } = useWindowDimensions();
   const [{ width, height }, onPictureLayout] = useLayoutRectangle();
   const [freeArea, onFreeAreaLayout] = useLayoutRectangle();
   const freeTop = freeArea.y;
-  const freeBottom = freeArea.y + freeArea.height;
+  const freeBottom = freeArea.y + freeArea.height - reservedHeight;
   const metrics = useMemo(
     () => computeOverlayMetrics({ width, height, freeTop, freeBottom, fontScale }),
     [width, height, freeTop, freeBottom, fontScale],

@@ -1,8 +1,12 @@
 import { buildMetrics } from '../../../../test/overlay-builders';
-import { computeHorizonY, computeLabelLeft, projectBearing } from './overlay-geometry';
+import {
+  computeBaselineY,
+  computeHorizonY,
+  computeLabelLeft,
+  projectBearing,
+} from './overlay-geometry';
 
 const METRICS = buildMetrics({ width: 360, height: 760 });
-const NO_NEIGHBORS = { leftDeg: null, rightDeg: null };
 
 it.each([
   [320, 0],
@@ -13,8 +17,16 @@ it.each([
   expect(projectBearing(bearingDeg, 350, METRICS)).toBe(expectedX);
 });
 
-it('lowers the horizon when the camera points up', () => {
-  expect(computeHorizonY(10, METRICS)).toBe(440);
+it.each([
+  [-50, 80],
+  [10, 440],
+  [50, 680],
+])('projects the horizon at pitch %d° to y = %d', (pitchDeg, expectedY) => {
+  expect(computeHorizonY(pitchDeg, METRICS)).toBe(expectedY);
+});
+
+it('keeps the baseline on the horizon while the labels have room', () => {
+  expect(computeBaselineY(10, METRICS)).toBe(440);
 });
 
 it('has fewer rows on a small screen', () => {
@@ -22,9 +34,9 @@ it('has fewer rows on a small screen', () => {
 });
 
 it('centres a label on its bearing', () => {
-  expect(computeLabelLeft(200, 120, NO_NEIGHBORS, METRICS)).toBe(140);
+  expect(computeLabelLeft(200, 120, METRICS)).toBe(140);
 });
 
 it('moves a label at the edge onto the screen', () => {
-  expect(computeLabelLeft(10, 120, NO_NEIGHBORS, METRICS)).toBe(4);
+  expect(computeLabelLeft(10, 120, METRICS)).toBe(4);
 });

@@ -4,15 +4,16 @@ import { FIELD_OF_VIEW_DEG } from '../constants';
 
 // Lengths are in points, at zero roll. The 'worklet' functions run for each frame on the UI thread.
 
-const LABEL_HEIGHT = 46;
-const MAX_LABEL_WIDTH = 200;
-const LABEL_GAP = 6;
+/** Holds a name of two lines. */
+const MAX_LABEL_HEIGHT = 54;
+const MAX_LABEL_WIDTH = 178;
+const LABEL_GAP = SPACING.xs;
 const MAX_ROW_COUNT = 4;
 const MAX_LABEL_COVERAGE = 1 / 3;
 const MIN_LEADER_LENGTH = 18;
 const EDGE_MARGIN = SPACING.xs;
 
-/** From the horizon down to a group's touch target. */
+/** From the baseline down to a group's touch target. */
 export const GROUP_TOP_OFFSET = 6;
 export const GROUP_SLOT_WIDTH = MIN_TOUCH_SIZE + SPACING.sm;
 
@@ -29,19 +30,14 @@ export interface OverlayMetrics {
   width: number;
   centerY: number;
   pointsPerDegree: number;
-  labelHeight: number;
+  maxLabelHeight: number;
   maxLabelWidth: number;
   rowCount: number;
   /** The least angle between two labels of one row. */
   labelSpacingDeg: number;
-  minHorizonY: number;
-  maxHorizonY: number;
-}
-
-/** The angles to the adjacent visible labels of the same row, or null where there is none. */
-export interface NeighborAngles {
-  leftDeg: number | null;
-  rightDeg: number | null;
+  /** The baseline has the labels above it and the groups below it. */
+  minBaselineY: number;
+  maxBaselineY: number;
 }
 
 export function clamp(value: number, min: number, max: number): number {
@@ -52,15 +48,18 @@ export function clamp(value: number, min: number, max: number): number {
 export function computeOverlayMetrics(viewport: Viewport): OverlayMetrics {
   const { width, height, freeTop, freeBottom, fontScale } = viewport;
   const labelScale = clamp(fontScale, 1, MAX_COMPACT_FONT_SCALE);
-  const labelHeight = Math.round(LABEL_HEIGHT * labelScale);
-  const maxLabelWidth = Math.round(MAX_LABEL_WIDTH * labelScale);
+  const maxLabelHeight = Math.round(MAX_LABEL_HEIGHT * labelScale);
+  const halfRowWidth = (width - LABEL_GAP) / 2 - EDGE_MARGIN;
+  const maxLabelWidth = Math.floor(Math.min(MAX_LABEL_WIDTH * labelScale, halfRowWidth));
+  // A label at the edge lies wholly on one side of its pin, and the next label is centred on its own.
+  const labelSpacing = EDGE_MARGIN + maxLabelWidth + LABEL_GAP + maxLabelWidth / 2;
   const pointsPerDegree = width / FIELD_OF_VIEW_DEG;
 
-  const rowHeight = labelHeight + LABEL_GAP;
-  const maxHorizonY = freeBottom - GROUP_TOP_OFFSET - MIN_TOUCH_SIZE;
+  const rowHeight = maxLabelHeight + LABEL_GAP;
+  const maxBaselineY = freeBottom - GROUP_TOP_OFFSET - MIN_TOUCH_SIZE;
   const rowCapacity = Math.min(
-    (maxHorizonY - MIN_LEADER_LENGTH - freeTop) / rowHeight,
-    (height * MAX_LABEL_COVERAGE) / labelHeight,
+    (maxBaselineY - MIN_LEADER_LENGTH - freeTop) / rowHeight,
+    (height * MAX_LABEL_COVERAGE) / maxLabelHeight,
   );
   const rowCount = clamp(Math.floor(rowCapacity), 0, MAX_ROW_COUNT);
 
@@ -68,25 +67,29 @@ export function computeOverlayMetrics(viewport: Viewport): OverlayMetrics {
     width,
     centerY: height / 2,
     pointsPerDegree,
-    labelHeight,
+    maxLabelHeight,
     maxLabelWidth,
     rowCount,
-    labelSpacingDeg: (maxLabelWidth + LABEL_GAP) / pointsPerDegree,
-    minHorizonY: freeTop + rowCount * rowHeight + MIN_LEADER_LENGTH,
-    maxHorizonY,
+    labelSpacingDeg: labelSpacing / pointsPerDegree,
+    minBaselineY: freeTop + rowCount * rowHeight + MIN_LEADER_LENGTH,
+    maxBaselineY,
   };
 }
 
-/** From the horizon up to the lower edge of the labels in `row`. */
-export function computeLeaderLength(row: number, metrics: OverlayMetrics): number {
-  return MIN_LEADER_LENGTH + row * (metrics.labelHeight + LABEL_GAP);
+/** From the baseline up to the middle of the labels in `row`. */
+export function computeRowOffset(row: number, { maxLabelHeight }: OverlayMetrics): number {
+  return MIN_LEADER_LENGTH + row * (maxLabelHeight + LABEL_GAP) + maxLabelHeight / 2;
 }
 
-/** Follows `pitchDeg` until the markers reach the controls. */
 export function computeHorizonY(pitchDeg: number, metrics: OverlayMetrics): number {
   'worklet';
-  const { centerY, pointsPerDegree, minHorizonY, maxHorizonY } = metrics;
-  return clamp(centerY + pitchDeg * pointsPerDegree, minHorizonY, maxHorizonY);
+  return metrics.centerY + pitchDeg * metrics.pointsPerDegree;
+}
+
+/** Equals the horizon, unless that would put a label or a group under the controls. */
+export function computeBaselineY(pitchDeg: number, metrics: OverlayMetrics): number {
+  'worklet';
+  return clamp(computeHorizonY(pitchDeg, metrics), metrics.minBaselineY, metrics.maxBaselineY);
 }
 
 export function projectBearing(
@@ -98,32 +101,14 @@ export function projectBearing(
   return width / 2 + computeAngleDifference(headingDeg, bearingDeg) * pointsPerDegree;
 }
 
-/** The x that neither of two adjacent labels crosses: as central as their full widths allow. */
-function computeBoundaryX(leftX: number, rightX: number, metrics: OverlayMetrics): number {
-  'worklet';
-  const halfSlotWidth = (metrics.maxLabelWidth + LABEL_GAP) / 2;
-  return clamp(metrics.width / 2, leftX + halfSlotWidth, rightX - halfSlotWidth);
-}
-
-/** Centres a label on `anchorX`, then moves it onto the screen as far as its neighbours allow. */
+/** Centres a label on `anchorX`, but keeps all of it on the screen. */
 export function computeLabelLeft(
   anchorX: number,
   labelWidth: number,
-  { leftDeg, rightDeg }: NeighborAngles,
-  metrics: OverlayMetrics,
+  { width }: OverlayMetrics,
 ): number {
   'worklet';
-  const { width, pointsPerDegree } = metrics;
-  const minX =
-    leftDeg === null
-      ? -Infinity
-      : computeBoundaryX(anchorX - leftDeg * pointsPerDegree, anchorX, metrics);
-  const maxX =
-    rightDeg === null
-      ? Infinity
-      : computeBoundaryX(anchorX, anchorX + rightDeg * pointsPerDegree, metrics);
-  const left = clamp(anchorX - labelWidth / 2, EDGE_MARGIN, width - EDGE_MARGIN - labelWidth);
-  return clamp(left, minX + LABEL_GAP / 2, maxX - LABEL_GAP / 2 - labelWidth);
+  return clamp(anchorX - labelWidth / 2, EDGE_MARGIN, width - EDGE_MARGIN - labelWidth);
 }
 
 /** Centres a group on `anchorX`, but leaves room on the screen for it and the groups beside it. */

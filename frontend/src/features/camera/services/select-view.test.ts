@@ -1,5 +1,5 @@
 import { buildMarker, buildPose } from '../../../../test/overlay-builders';
-import { createViewSelector, selectView } from './select-view';
+import { createViewSelector, getDirection, selectView } from './select-view';
 
 function buildMarkers(...bearingsDeg: number[]) {
   return bearingsDeg.map((bearingDeg, index) => buildMarker(`place-${index}`, { bearingDeg }));
@@ -16,16 +16,6 @@ describe('selectView', () => {
     [0, 329.99, 'noneInView'],
   ])('at heading %d° and bearing %d° has the kind "%s"', (headingDeg, bearingDeg, kind) => {
     expect(selectView(buildMarkers(bearingDeg), buildPose({ headingDeg })).kind).toBe(kind);
-  });
-
-  it.each([
-    [340, 'left'],
-    [5, 'ahead'],
-    [20, 'right'],
-  ])('gives bearing %d° the direction "%s"', (bearingDeg, direction) => {
-    expect(selectView(buildMarkers(bearingDeg), buildPose())).toMatchObject({
-      markers: [{ direction }],
-    });
   });
 
   it('keeps the nearest 25 and counts all in view', () => {
@@ -63,18 +53,35 @@ describe('selectView', () => {
   });
 });
 
-describe('createViewSelector', () => {
-  it('returns the same view while only places beyond the limit change', () => {
-    const selectCachedView = createViewSelector(buildMarkers(...NORTH_BEARINGS_DEG, 0, 32));
-    const initialView = selectCachedView(buildPose());
+describe('getDirection', () => {
+  it.each([
+    [340, 'left'],
+    [5, 'ahead'],
+    [20, 'right'],
+  ])('describes bearing %d° at heading 0° as "%s"', (bearingDeg, direction) => {
+    expect(getDirection(bearingDeg, 0)).toBe(direction);
+  });
+});
 
-    expect(selectCachedView(buildPose({ headingDeg: 5 }))).toBe(initialView);
+describe('createViewSelector', () => {
+  it('returns the same view while a marker crosses the picture', () => {
+    const selectCachedView = createViewSelector(buildMarkers(0));
+    const initialView = selectCachedView(buildPose({ headingDeg: 335 }));
+
+    expect(selectCachedView(buildPose({ headingDeg: 25 }))).toBe(initialView);
   });
 
-  it('returns a new view when the limit starts to apply', () => {
-    const selectCachedView = createViewSelector(buildMarkers(...NORTH_BEARINGS_DEG, 32));
+  it('returns the same view when sensor noise changes only the count', () => {
+    const selectCachedView = createViewSelector(buildMarkers(...NORTH_BEARINGS_DEG, 0, 30.5));
+    const initialView = selectCachedView(buildPose());
+
+    expect(selectCachedView(buildPose({ headingDeg: 1 }))).toBe(initialView);
+  });
+
+  it('updates the count after a turn that keeps the nearest 25', () => {
+    const selectCachedView = createViewSelector(buildMarkers(...NORTH_BEARINGS_DEG, 0, 32));
     selectCachedView(buildPose());
 
-    expect(selectCachedView(buildPose({ headingDeg: 5 }))).toMatchObject({ inViewCount: 26 });
+    expect(selectCachedView(buildPose({ headingDeg: 3 }))).toMatchObject({ inViewCount: 27 });
   });
 });

@@ -1,16 +1,20 @@
 import { computeAngleDifference, normalizeHeading } from '@lookabout/domain';
+import { shallow } from 'zustand/vanilla/shallow';
 import { FIELD_OF_VIEW_DEG, MAX_MARKER_COUNT } from '../constants';
-import type { Marker, OverlayView, Side, ViewPose, VisibleMarker } from '../types';
+import type { Direction, Marker, OverlayView, Side, ViewPose } from '../types';
 
 const MIN_RAISED_PITCH_DEG = -60;
 /** The middle third of the picture is "ahead". */
 const MAX_AHEAD_OFFSET_DEG = FIELD_OF_VIEW_DEG / 6;
+/** In a dense town, a smaller turn changes `inViewCount` with each tremor of the hand. */
+const MIN_RECOUNT_TURN_DEG = 2;
 
 function getSide(offsetDeg: number): Side {
   return offsetDeg < 0 ? 'left' : 'right';
 }
 
-function getDirection(offsetDeg: number): VisibleMarker['direction'] {
+export function getDirection(bearingDeg: number, headingDeg: number): Direction {
+  const offsetDeg = computeAngleDifference(headingDeg, bearingDeg);
   return Math.abs(offsetDeg) <= MAX_AHEAD_OFFSET_DEG ? 'ahead' : getSide(offsetDeg);
 }
 
@@ -31,12 +35,10 @@ export function selectView(markers: Marker[], pose: ViewPose | null): OverlayVie
   if (pose.pitchDeg < MIN_RAISED_PITCH_DEG) return { kind: 'phoneFlat' };
 
   const { headingDeg } = pose;
-  const getOffsetDeg = (marker: Marker): number =>
-    computeAngleDifference(headingDeg, marker.bearingDeg);
   const markersInView = filterInView(markers, headingDeg);
   if (markersInView.length === 0) {
     const shortestTurnDeg = markers
-      .map(getOffsetDeg)
+      .map(({ bearingDeg }) => computeAngleDifference(headingDeg, bearingDeg))
       .reduce((a, b) => (Math.abs(b) < Math.abs(a) ? b : a));
     return { kind: 'noneInView', turnSide: getSide(shortestTurnDeg) };
   }
@@ -44,26 +46,24 @@ export function selectView(markers: Marker[], pose: ViewPose | null): OverlayVie
   return {
     kind: 'markers',
     inViewCount: markersInView.length,
-    markers: markersInView
-      .slice(0, MAX_MARKER_COUNT)
-      .map((marker) => ({ ...marker, direction: getDirection(getOffsetDeg(marker)) })),
+    markers: markersInView.slice(0, MAX_MARKER_COUNT),
   };
 }
 
-/** Omits the exact `inViewCount`, which sensor noise changes with each sample in a dense town. */
-function getViewKey(view: OverlayView): string {
-  if (view.kind !== 'markers') return JSON.stringify(view);
-  const markerKeys = view.markers.map(({ place, direction }) => `${place.id} ${direction}`);
-  return [view.inViewCount > MAX_MARKER_COUNT, ...markerKeys].join();
+function hasViewChanged(previous: OverlayView, current: OverlayView, turnDeg: number): boolean {
+  if (previous.kind !== 'markers' || current.kind !== 'markers') return !shallow(previous, current);
+  if (!shallow(previous.markers, current.markers)) return true;
+  return previous.inViewCount !== current.inViewCount && Math.abs(turnDeg) >= MIN_RECOUNT_TURN_DEG;
 }
 
-/** Memoizes `selectView`: the result keeps its identity until its markers change. */
+/** Memoizes `selectView`: the result keeps its identity until its markers or their count change. */
 export function createViewSelector(markers: Marker[]): (pose: ViewPose | null) => OverlayView {
-  let cached: { key: string; view: OverlayView } | undefined;
+  let cached = { view: selectView(markers, null), headingDeg: 0 };
   return (pose) => {
     const view = selectView(markers, pose);
-    const key = getViewKey(view);
-    if (cached?.key !== key) cached = { key, view };
+    const headingDeg = pose?.headingDeg ?? 0;
+    const turnDeg = computeAngleDifference(cached.headingDeg, headingDeg);
+    if (hasViewChanged(cached.view, view, turnDeg)) cached = { view, headingDeg };
     return cached.view;
   };
 }

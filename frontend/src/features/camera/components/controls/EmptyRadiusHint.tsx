@@ -10,6 +10,8 @@ import { RADIUS_STEP_M } from '../../constants';
 import { findNearestPlace } from '../../services/find-nearest-place';
 import { HintCard } from './HintCard';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface EmptyRadiusHintProps {
   origin: Coordinate;
   places: CatalogPlace[];
@@ -43,7 +45,7 @@ export function EmptyRadiusHint({
   const nearestDistanceM = computeDistanceM(origin, nearestPlace);
   const requiredRadiusM = Math.ceil(nearestDistanceM / RADIUS_STEP_M) * RADIUS_STEP_M;
   const formatValues = (distanceM: number): { distance: string } => ({
-    distance: formatDistance(distanceM, i18n.language),
+    distance: formatDistance(distanceM, i18n.language).replace(' ', NO_BREAK_SPACE),
   });
   return (
     <HintCard

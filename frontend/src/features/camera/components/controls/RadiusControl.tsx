@@ -11,13 +11,13 @@ import { OverlayText } from '../OverlayText';
 
 interface RadiusControlProps {
   radiusM: number;
-  markerCount: number;
+  inViewCount: number;
   onChange: (radiusM: number) => void;
 }
 
 export const RadiusControl = memo(function RadiusControl({
   radiusM,
-  markerCount,
+  inViewCount,
   onChange,
 }: RadiusControlProps): ReactElement {
   const { colors } = useTheme();
@@ -27,9 +27,9 @@ export const RadiusControl = memo(function RadiusControl({
     <View style={styles.control}>
       <View style={styles.line}>
         <OverlayText variant="bodyStrong">{t('camera.within', { distance })}</OverlayText>
-        {markerCount > 0 && (
+        {inViewCount > 0 && (
           <OverlayText variant="micro" color="textSecondary" style={styles.count}>
-            {t('camera.inView', { markerCount })}
+            {t('camera.inView', { inViewCount })}
           </OverlayText>
         )}
       </View>

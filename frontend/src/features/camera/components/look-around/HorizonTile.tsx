@@ -1,17 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import Svg, { Line, Path } from 'react-native-svg';
-import { MIN_TOUCH_SIZE, SHAPE } from '@/constants/theme';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/contexts/theme-context';
 import { COMPASS_POINTS } from '../../constants';
-import {
-  GROUP_TOP_OFFSET,
-  projectBearing,
-  type OverlayMetrics,
-} from '../../services/overlay-geometry';
-import { OverlayText } from '../OverlayText';
+import { projectBearing, type OverlayMetrics } from '../../services/overlay-geometry';
+import { CompassScale } from './CompassScale';
 import {
   drawTile,
   DUSK_COLORS,
@@ -25,8 +19,6 @@ import {
 
 /** Adjacent tiles overlap by this width, so that rounding leaves no gap between them. */
 const OVERLAP_WIDTH = 1;
-const TICK_INTERVAL_DEG = 5;
-const TICK_HEIGHT = 8;
 
 interface HorizonTileProps {
   tileIndex: number;
@@ -43,13 +35,11 @@ export function HorizonTile({
   metrics,
 }: HorizonTileProps): ReactElement {
   const { colors } = useTheme();
-  const { t } = useTranslation();
   const compassPoint = COMPASS_POINTS[tileIndex];
   const paths = drawTile(tileIndex);
   const bearingDeg = tileIndex * TILE_ANGLE_DEG;
   const width = TILE_ANGLE_DEG * metrics.pointsPerDegree + OVERLAP_WIDTH;
   const height = (width * TILE_HEIGHT) / TILE_WIDTH;
-  const tickGap = TICK_INTERVAL_DEG * metrics.pointsPerDegree - SHAPE.borderWidth;
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: projectBearing(bearingDeg, headingDeg.get(), metrics) - width / 2 }],
   }));
@@ -65,25 +55,13 @@ export function HorizonTile({
         <Path d={paths.nearRoofs} fill={DUSK_COLORS.nearRoofs} />
         <Path d={paths.windows} fill={DUSK_COLORS.windows} />
       </Svg>
-      <Svg width={width} height={TICK_HEIGHT} style={styles.scale}>
-        <Line
-          x1={tickGap / 2}
-          x2={width}
-          y1={TICK_HEIGHT / 2}
-          y2={TICK_HEIGHT / 2}
-          stroke={colors.textSecondary}
-          strokeWidth={TICK_HEIGHT}
-          strokeDasharray={[SHAPE.borderWidth, tickGap]}
-        />
-      </Svg>
-      <OverlayText variant="heading" color={compassPoint === 'north' ? 'error' : 'primary'}>
-        {t(`camera.compass.${compassPoint}`)}
-      </OverlayText>
+      <CompassScale
+        compassPoint={compassPoint}
+        width={width}
+        pointsPerDegree={metrics.pointsPerDegree}
+      />
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { position: 'absolute', left: 0, alignItems: 'center' },
-  scale: { marginTop: 2 * GROUP_TOP_OFFSET + MIN_TOUCH_SIZE },
-});
+const styles = StyleSheet.create({ tile: { position: 'absolute', left: 0 } });

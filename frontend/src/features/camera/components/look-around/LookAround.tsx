@@ -6,17 +6,19 @@ import { MOTION_DURATION_MS } from '@/constants/theme';
 import { useCatalog, type CatalogPlace } from '@/features/places';
 import { useSettings } from '@/features/settings';
 import { SIGHTS_CATEGORY_ID } from '../../constants';
+import { useOverlayMetrics } from '../../hooks/use-overlay-metrics';
 import { findNearestPlace } from '../../services/find-nearest-place';
-import { computeHorizonY } from '../../services/overlay-geometry';
+import { computeBaselineY } from '../../services/overlay-geometry';
 import type { Side, ViewPose } from '../../types';
 import { DarkSurface } from '../DarkSurface';
 import { PlaceOverlay } from '../PlaceOverlay';
+import { COMPASS_SCALE_HEIGHT } from './CompassScale';
 import { DragSurface } from './DragSurface';
 import { DrawnHorizon } from './DrawnHorizon';
 import { LookAroundHeader } from './LookAroundHeader';
 
 /** Lowers the horizon, which gives the labels more sky. */
-const PITCH_DEG = 6;
+const PREFERRED_PITCH_DEG = 6;
 const TURN_ANGLES_DEG: Record<Side, number> = { left: -45, right: 45 };
 
 interface LookAroundProps {
@@ -49,6 +51,11 @@ export function LookAround({ origin, placeId }: LookAroundProps): ReactElement {
   const canSelectSights =
     catalog.categoryTree.nodesById.has(SIGHTS_CATEGORY_ID) && categoryId !== SIGHTS_CATEGORY_ID;
 
+  const layout = useOverlayMetrics(COMPASS_SCALE_HEIGHT);
+  const { metrics } = layout;
+  const horizonY = computeBaselineY(PREFERRED_PITCH_DEG, metrics);
+  const pitchDeg = (horizonY - metrics.centerY) / metrics.pointsPerDegree;
+
   const [initialHeadingDeg] = useState(() => {
     const sights = selectPlaces(catalog.places, SIGHTS_CATEGORY_ID, placeId);
     const target = findNearestPlace(sights, origin) ?? findNearestPlace(places, origin);
@@ -57,7 +64,7 @@ export function LookAround({ origin, placeId }: LookAroundProps): ReactElement {
   const headingDeg = useSharedValue(initialHeadingDeg);
   const pose = useDerivedValue<ViewPose | null>(() => ({
     headingDeg: headingDeg.get(),
-    pitchDeg: PITCH_DEG,
+    pitchDeg,
     rollDeg: 0,
   }));
   const turnView = (side: Side): void =>
@@ -68,6 +75,7 @@ export function LookAround({ origin, placeId }: LookAroundProps): ReactElement {
   return (
     <DarkSurface>
       <PlaceOverlay
+        layout={layout}
         pose={pose}
         origin={origin}
         places={places}
@@ -80,13 +88,9 @@ export function LookAround({ origin, placeId }: LookAroundProps): ReactElement {
             onCategoryChange={setCategoryId}
           />
         }
-        renderScene={(markerLayer, metrics) => (
+        renderScene={(markerLayer) => (
           <DragSurface headingDeg={headingDeg} pointsPerDegree={metrics.pointsPerDegree}>
-            <DrawnHorizon
-              headingDeg={headingDeg}
-              horizonY={computeHorizonY(PITCH_DEG, metrics)}
-              metrics={metrics}
-            />
+            <DrawnHorizon headingDeg={headingDeg} horizonY={horizonY} metrics={metrics} />
             {markerLayer}
           </DragSurface>
         )}

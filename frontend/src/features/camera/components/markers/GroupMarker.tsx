@@ -42,14 +42,13 @@ export function GroupMarker({
     transform: [{ translateX: computeGroupLeft(anchorX.get(), groupIndex, groupCount, metrics) }],
   }));
   const count = group.markers.length;
-  const direction = t(`camera.direction.${group.markers[0].direction}`);
 
   return (
     <Animated.View
       style={[styles.position, { top: metrics.centerY + GROUP_TOP_OFFSET }, positionStyle]}
     >
       <Touchable
-        aria-label={`${t('camera.morePlaces', { count })}, ${direction}`}
+        aria-label={t('camera.morePlaces', { count })}
         onPress={onPress}
         style={styles.touchTarget}
       >

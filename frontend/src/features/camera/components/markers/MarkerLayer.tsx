@@ -1,49 +1,71 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { OPACITY, OVERLAY_COLORS } from '@/constants/theme';
 import { useHighlightedId } from '../../hooks/use-highlighted-id';
 import { listLabels } from '../../services/arrange-markers';
-import { computeHorizonY, type OverlayMetrics } from '../../services/overlay-geometry';
-import type { SharedPose, VisibleMarker } from '../../types';
+import {
+  computeBaselineY,
+  computeHorizonY,
+  type OverlayMetrics,
+} from '../../services/overlay-geometry';
+import type { Marker, SharedPose } from '../../types';
 import { HorizonPin } from './HorizonPin';
+import { LeaderLine } from './LeaderLine';
 import { PlaceLabel } from './PlaceLabel';
+import { TiltLayer } from './TiltLayer';
 
 interface MarkerLayerProps extends PropsWithChildren {
-  markers: VisibleMarker[];
+  markers: Marker[];
+  groupMarkers?: ReactNode;
   pose: SharedPose;
   metrics: OverlayMetrics;
 }
 
-/** The horizon with its pins and labels. It moves as a whole with pitch and roll, `children` too. */
-export function MarkerLayer({ markers, pose, metrics, children }: MarkerLayerProps): ReactElement {
+/**
+ * The pins and `children` stay on the true horizon. The labels and `groupMarkers` follow it only as
+ * far as the controls, so that they can be tapped at any pitch.
+ */
+export function MarkerLayer({
+  markers,
+  groupMarkers,
+  pose,
+  metrics,
+  children,
+}: MarkerLayerProps): ReactElement {
   const labels = listLabels(markers);
   const highlightedId = useHighlightedId(labels, pose);
-  const tiltStyle = useAnimatedStyle(() => {
-    const { pitchDeg, rollDeg } = pose.get() ?? { pitchDeg: 0, rollDeg: 0 };
-    const translateY = computeHorizonY(pitchDeg, metrics) - metrics.centerY;
-    return { transform: [{ rotate: `${-rollDeg}deg` }, { translateY }] };
-  });
-  const sceneProps = { pose, metrics, highlightedId };
+  const labelProps = { pose, metrics, highlightedId };
 
   return (
-    <Animated.View testID="marker-layer" style={[StyleSheet.absoluteFill, tiltStyle]}>
-      <View style={[styles.horizon, { top: metrics.centerY }]} />
-      {markers.map(({ place, bearingDeg, row }) => (
-        <HorizonPin
-          key={place.id}
-          place={place}
-          bearingDeg={bearingDeg}
-          row={row}
-          {...sceneProps}
-        />
-      ))}
-      {labels.map((label) => (
-        // A label fades in anew when a position fix moves it to another row.
-        <PlaceLabel key={`${label.place.id} ${label.row}`} label={label} {...sceneProps} />
-      ))}
-      {children}
-    </Animated.View>
+    <>
+      <TiltLayer
+        testID="horizon-layer"
+        computeCenterY={computeHorizonY}
+        pose={pose}
+        metrics={metrics}
+      >
+        <View style={[styles.horizon, { top: metrics.centerY }]} />
+        {children}
+        {labels.map((label) => (
+          <LeaderLine key={label.place.id} label={label} {...labelProps} />
+        ))}
+        {markers.map((marker) => (
+          <HorizonPin key={marker.place.id} marker={marker} pose={pose} metrics={metrics} />
+        ))}
+      </TiltLayer>
+      <TiltLayer
+        testID="label-layer"
+        computeCenterY={computeBaselineY}
+        pose={pose}
+        metrics={metrics}
+      >
+        {labels.map((label) => (
+          // A label fades in anew when a position fix moves it to another row.
+          <PlaceLabel key={`${label.place.id} ${label.row}`} label={label} {...labelProps} />
+        ))}
+        {groupMarkers}
+      </TiltLayer>
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { formatDistance } from '@lookabout/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -13,6 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import {
   createHardShadow,
   createOutlineStyle,
+  MIN_TOUCH_SIZE,
   MOTION_DURATION_MS,
   SHAPE,
   SPACING,
@@ -25,27 +26,34 @@ import { useOpenPlace } from '../../hooks/use-open-place';
 import type { Label } from '../../services/arrange-markers';
 import {
   computeLabelLeft,
-  computeLeaderLength,
+  computeRowOffset,
   type OverlayMetrics,
 } from '../../services/overlay-geometry';
 import type { SharedPose } from '../../types';
 import { OverlayText } from '../OverlayText';
 import { Highlight } from './Highlight';
 
-const ICON_SIZE = 32;
+const ICON_SIZE = 28;
+const NAME_LINE_HEIGHT = 16;
+const DISTANCE_LINE_HEIGHT = 14;
 /** Hides a label whose pin is this far outside the picture, before React removes it. */
 const EDGE_FADE_WIDTH = 8;
 const ENTERING_ANIMATION = FadeIn.duration(MOTION_DURATION_MS);
 
-interface PlaceLabelProps {
+export interface PlaceLabelProps {
   label: Label;
   pose: SharedPose;
   metrics: OverlayMetrics;
   highlightedId: DerivedValue<string | null>;
 }
 
-export function PlaceLabel({ label, pose, metrics, highlightedId }: PlaceLabelProps): ReactElement {
-  const { place, distanceM, bearingDeg, row, neighborAngles } = label;
+export const PlaceLabel = memo(function PlaceLabel({
+  label,
+  pose,
+  metrics,
+  highlightedId,
+}: PlaceLabelProps): ReactElement {
+  const { place, distanceM, bearingDeg, row } = label;
   const styles = useStyles();
   const { language } = useTranslation().i18n;
   const description = useMarkerDescription(label);
@@ -53,29 +61,32 @@ export function PlaceLabel({ label, pose, metrics, highlightedId }: PlaceLabelPr
   const anchorX = useAnchorX(bearingDeg, pose, metrics);
   const labelWidth = useSharedValue(metrics.maxLabelWidth);
 
-  const top = metrics.centerY - computeLeaderLength(row, metrics) - metrics.labelHeight;
+  const height = metrics.maxLabelHeight;
+  const top = metrics.centerY - computeRowOffset(row, metrics) - height / 2;
   const positionStyle = useAnimatedStyle(() => {
     const x = anchorX.get();
     const edgeDistance = Math.min(x, metrics.width - x);
     return {
       opacity: interpolate(edgeDistance, [-EDGE_FADE_WIDTH, 0], [0, 1], 'clamp'),
-      transform: [{ translateX: computeLabelLeft(x, labelWidth.get(), neighborAngles, metrics) }],
+      transform: [{ translateX: computeLabelLeft(x, labelWidth.get(), metrics) }],
     };
   });
 
   return (
-    <Animated.View style={[styles.position, { top }, positionStyle]}>
+    <Animated.View style={[styles.position, { top, height }, positionStyle]}>
       <Animated.View entering={ENTERING_ANIMATION}>
         <Touchable
           aria-label={description}
           onPress={() => openPlace(place)}
           onLayout={({ nativeEvent }) => labelWidth.set(nativeEvent.layout.width)}
-          style={[styles.label, { height: metrics.labelHeight, maxWidth: metrics.maxLabelWidth }]}
+          style={[styles.label, { maxWidth: metrics.maxLabelWidth }]}
         >
           <CategoryIcon category={place.category} size={ICON_SIZE} />
           <View style={styles.texts}>
-            <OverlayText variant="smallStrong">{place.title}</OverlayText>
-            <OverlayText variant="microStrong" color="primary">
+            <OverlayText variant="smallStrong" numberOfLines={2} style={styles.name}>
+              {place.title}
+            </OverlayText>
+            <OverlayText variant="microStrong" color="primary" style={styles.distance}>
               {formatDistance(distanceM, language)}
             </OverlayText>
           </View>
@@ -84,19 +95,22 @@ export function PlaceLabel({ label, pose, metrics, highlightedId }: PlaceLabelPr
       </Animated.View>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
-  position: { position: 'absolute', left: 0, zIndex: 1 },
+  position: { position: 'absolute', left: 0, justifyContent: 'center' },
   label: {
     ...createOutlineStyle(colors),
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm - 2,
-    paddingLeft: SPACING.xs + 1,
-    paddingRight: SPACING.sm - 2,
+    minHeight: MIN_TOUCH_SIZE,
+    gap: SPACING.sm - SHAPE.borderWidth,
+    paddingHorizontal: SPACING.sm - SHAPE.borderWidth,
+    paddingVertical: SPACING.xs - SHAPE.borderWidth,
   },
   texts: { flexShrink: 1 },
+  name: { lineHeight: NAME_LINE_HEIGHT },
+  distance: { lineHeight: DISTANCE_LINE_HEIGHT },
   highlight: {
     ...createHardShadow(colors.emphasisShadow),
     borderColor: colors.primary,

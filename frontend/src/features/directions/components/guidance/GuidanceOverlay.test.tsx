@@ -38,7 +38,7 @@ describe('camera view of Directions', () => {
   it("shows the destination's marker, with the walking distance, when the camera faces it", async () => {
     await openGuidance({ pose: { headingDeg: 33 } });
 
-    expect(screen.getByRole('button', { name: 'Old Castle, 700 metres, ahead' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Old Castle, 700 metres' })).toBeOnTheScreen();
   });
 
   it.each([
