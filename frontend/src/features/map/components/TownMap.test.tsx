@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createFakeAdapters } from '../../../../test/fakes/adapters';
 import { flushPendingWork, launchApp, openTab } from '../../../../test/render-app';
 import { pressControl } from '../../../../test/screen-actions';
@@ -111,14 +111,12 @@ describe('online', () => {
   });
 
   it('gives a screen reader the pins as buttons', async () => {
-    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+    const { system } = await launchMap();
 
-    await launchMap();
+    await system.setScreenReaderEnabled(true);
 
     expect(screen.getByRole('button', { name: 'Town Museum' })).toBeVisible();
   });
-
-  afterEach(() => jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false));
 });
 
 describe('offline', () => {

@@ -5,9 +5,9 @@ import { useAdapters } from '@/contexts/adapters-context';
 import { useTheme } from '@/contexts/theme-context';
 import { useTileUrlTemplate } from '@/features/sync';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsScreenReaderEnabled } from '@/hooks/use-is-screen-reader-enabled';
 import { ZOOMS } from '../constants';
 import { useGoogleMapState } from '../store';
-import { useHasScreenReader } from './use-has-screen-reader';
 
 /** Google's own map stays sharp at a zoom at which enlarged tiles blur. */
 const MAX_VECTOR_ZOOM = 20;
@@ -21,7 +21,7 @@ interface MapProvider extends Pick<MapProps, 'tileUrlTemplate' | 'maxZoom'> {
 export function useMapProvider(): MapProvider {
   const { GoogleMap } = useAdapters();
   const { hasLoadedOnline, hasTimedOut } = useGoogleMapState();
-  const hasScreenReader = useHasScreenReader();
+  const hasScreenReader = useIsScreenReaderEnabled();
   const isOnline = useIsOnline();
   const tileUrlTemplate = useTileUrlTemplate(useTheme().name);
 
