@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
 import {
   createOutlineStyle,
   MAX_COMPACT_FONT_SCALE,
@@ -8,6 +8,7 @@ import {
 } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 import { AppText } from './AppText';
+import { ScrollToChipContext } from './ChipRow';
 import { Touchable } from './Touchable';
 
 const CHIP_HEIGHT = 38;
@@ -28,12 +29,21 @@ export function Chip({
   onPress,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const scrollToChip = use(ScrollToChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+
+  // The selection can come from another tab or an earlier launch, and must not filter unseen.
+  useEffect(() => {
+    if (isSelected && layout) scrollToChip?.(layout);
+  }, [isSelected, layout, scrollToChip]);
+
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>

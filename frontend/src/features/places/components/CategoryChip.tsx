@@ -1,8 +1,9 @@
 import type { CategoryNode } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
 import { ICON_SIZES } from '@/constants/theme';
-import { CategoryIcon } from './CategoryIcon';
+import { CategoryIcon, getCategoryIconName } from './CategoryIcon';
 
 interface CategoryChipProps {
   category: CategoryNode;
@@ -10,12 +11,11 @@ interface CategoryChipProps {
   onPress: () => void;
 }
 
-export function CategoryChip({ category, ...chipProps }: CategoryChipProps): ReactElement {
-  return (
-    <Chip
-      {...chipProps}
-      label={category.name}
-      icon={<CategoryIcon category={category} size={ICON_SIZES.medium} />}
-    />
+export function CategoryChip({ category, isSelected, onPress }: CategoryChipProps): ReactElement {
+  const icon = isSelected ? (
+    <Icon name={getCategoryIconName(category)} color="onPrimary" />
+  ) : (
+    <CategoryIcon category={category} size={ICON_SIZES.medium} />
   );
+  return <Chip label={category.name} icon={icon} isSelected={isSelected} onPress={onPress} />;
 }

@@ -1,7 +1,7 @@
 import { CATEGORY_ICON_COLOR, FALLBACK_CATEGORY_ICON, type CategoryNode } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
-import { Icon, isIconName } from '@/components/Icon';
+import { Icon, isIconName, type IconName } from '@/components/Icon';
 import { SHAPE } from '@/constants/theme';
 
 const GLYPH_SCALE = 0.68;
@@ -14,9 +14,12 @@ interface CategoryGlyphProps {
   style?: StyleProp<TextStyle>;
 }
 
+export function getCategoryIconName({ icon }: CategoryLook): IconName {
+  return isIconName(icon) ? icon : FALLBACK_CATEGORY_ICON;
+}
+
 export function CategoryGlyph({ category, size, style }: CategoryGlyphProps): ReactElement {
-  const name = isIconName(category.icon) ? category.icon : FALLBACK_CATEGORY_ICON;
-  return <Icon name={name} size={size} style={[styles.glyph, style]} />;
+  return <Icon name={getCategoryIconName(category)} size={size} style={[styles.glyph, style]} />;
 }
 
 interface CategoryIconProps {
