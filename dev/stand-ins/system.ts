@@ -16,6 +16,13 @@ export const previewSystem: SystemAdapter = {
   shareText: (text) => describeSystemAction(`share: ${text}`),
   playHaptic: () => undefined,
   setKeepAwake: () => undefined,
+  interceptBackButton(onPress) {
+    const handleKey = ({ key }: KeyboardEvent): void => {
+      if (key === 'Escape') onPress();
+    };
+    document.addEventListener('keydown', handleKey);
+    return () => document.removeEventListener('keydown', handleKey);
+  },
   watchScreenReader(onChange) {
     onChange(useSimulator.getState().hasScreenReader);
     return watchSimulator(['hasScreenReader'], ({ hasScreenReader }) => onChange(hasScreenReader));

@@ -10,6 +10,8 @@ export interface SystemAdapter {
   setKeepAwake: (isEnabled: boolean) => void;
   /** Reports the current state, then each change. */
   watchScreenReader: (onChange: (isEnabled: boolean) => void) => Unsubscribe;
+  /** Replaces the action of Android's back button until the caller unsubscribes. */
+  interceptBackButton: (onPress: () => void) => Unsubscribe;
   /** ISO 639 codes, the most preferred first. */
   getLanguageCodes: () => string[];
 }

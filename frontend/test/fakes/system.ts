@@ -2,6 +2,7 @@ import { createEmitter } from './emitter';
 
 export function createFakeSystem(languageCodes = ['en']) {
   const screenReaderChanges = createEmitter<boolean>();
+  const backPresses = createEmitter<void>();
   return {
     openUrl: jest.fn(async (_url: string) => {}),
     openSettings: jest.fn(async () => {}),
@@ -11,6 +12,8 @@ export function createFakeSystem(languageCodes = ['en']) {
     setKeepAwake: jest.fn(),
     watchScreenReader: screenReaderChanges.subscribe,
     setScreenReaderEnabled: screenReaderChanges.emit,
+    interceptBackButton: backPresses.subscribe,
+    pressBackButton: backPresses.emit,
     getLanguageCodes: jest.fn(() => languageCodes),
   };
 }

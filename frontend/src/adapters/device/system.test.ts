@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openURL } from 'expo-linking';
 import { getLocales, type Locale } from 'expo-localization';
-import { AccessibilityInfo, Share } from 'react-native';
+import { AccessibilityInfo, BackHandler, Share } from 'react-native';
 import { deviceSystem } from './system';
 
 jest.mock('expo-clipboard');
@@ -58,6 +58,17 @@ describe('deviceSystem', () => {
     const isEnabled = await new Promise((resolve) => deviceSystem.watchScreenReader(resolve));
 
     expect(isEnabled).toBe(true);
+  });
+
+  it('reports an intercepted back press as handled', () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onPress = jest.fn();
+    deviceSystem.interceptBackButton(onPress);
+
+    const isHandled = addListener.mock.lastCall![1]();
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+    expect(isHandled).toBe(true);
   });
 
   it('omits a locale without a language code', () => {

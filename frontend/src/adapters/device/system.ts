@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { AccessibilityInfo, Share } from 'react-native';
+import { AccessibilityInfo, BackHandler, Share } from 'react-native';
 import { logRejection } from '@/services/logger';
 import type { SystemAdapter } from '../system';
 
@@ -24,6 +24,13 @@ export const deviceSystem: SystemAdapter = {
   watchScreenReader(onChange) {
     logRejection('watchScreenReader', AccessibilityInfo.isScreenReaderEnabled().then(onChange));
     const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', onChange);
+    return () => subscription.remove();
+  },
+  interceptBackButton(onPress) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
     return () => subscription.remove();
   },
   getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),

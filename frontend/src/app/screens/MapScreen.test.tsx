@@ -1,7 +1,6 @@
 import { offsetCoordinate } from '@lookabout/domain';
 import { buildNearbyPlace, buildOpeningHours, TOWN_CENTER } from '@lookabout/domain/test';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { flushPendingWork, openTab, renderApp } from '../../../test/render-app';
 import { enterText, pressControl } from '../../../test/screen-actions';
@@ -94,11 +93,10 @@ describe('card', () => {
   });
 
   it('closes on the back button', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderMap();
+    const app = await renderMap();
     await pressControl('Town Museum');
 
-    act(() => void addListener.mock.lastCall![1]());
+    await app.system.pressBackButton();
 
     expect(queryCard()).toBeNull();
   });

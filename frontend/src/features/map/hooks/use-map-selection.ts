@@ -1,8 +1,9 @@
 import type { Coordinate } from '@lookabout/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import type { TabParams } from '@/constants/navigation';
+import { useAdapters } from '@/contexts/adapters-context';
 import { usePlace, type CatalogPlace } from '@/features/places';
 import { ZOOMS } from '../constants';
 import type { MapSelection } from '../types';
@@ -23,6 +24,7 @@ export interface MapSelectionControl {
 
 /** Each navigation with `routeParams` selects their place. Android's back button clears it. */
 export function useMapSelection(routeParams: TabParams['Map']): MapSelectionControl {
+  const { system } = useAdapters();
   const [request, setRequest] = useState<SelectionRequest>({});
   const [appliedParams, setAppliedParams] = useState<TabParams['Map']>();
   if (routeParams && routeParams !== appliedParams) {
@@ -50,13 +52,8 @@ export function useMapSelection(routeParams: TabParams['Map']): MapSelectionCont
 
   useFocusEffect(
     useCallback(() => {
-      if (!selection) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setRequest({});
-        return true;
-      });
-      return () => subscription.remove();
-    }, [selection]),
+      if (selection) return system.interceptBackButton(actions.clearSelection);
+    }, [system, selection, actions]),
   );
 
   return { selection, ...actions };
