@@ -53,6 +53,15 @@ describe('markers', () => {
     expect(queryMarker()).toHaveTextContent(/Old Mill90 m/);
   });
 
+  it.each([
+    ['Heidelberger Schloss', 2],
+    ['Hochwassermarken', 1],
+  ])('give "%s" at most %d lines', async (name, lineCount) => {
+    await renderCamera([buildNearbyPlace(name)]);
+
+    expect(screen.getByText(name)).toHaveProp('numberOfLines', lineCount);
+  });
+
   it('use the dark tokens in the light theme', async () => {
     await renderCamera([MILL], { settings: { appearance: 'light' } });
 
@@ -210,13 +219,13 @@ describe('marker limit', () => {
   it('is not mentioned for 25 places', async () => {
     await renderCamera(buildCafes(25));
 
-    expect(screen.queryByText(/Nearest 25/)).toBeNull();
+    expect(getTexts(/in view|Nearest/)).toEqual(['25 in view']);
   });
 
-  it('does not limit the count of places in view', async () => {
+  it('replaces the count of places in view', async () => {
     await renderCamera(buildCafes(30));
 
-    expect(screen.getByText('30 in view')).toBeVisible();
+    expect(getTexts(/in view|Nearest/)).toEqual(['Nearest 25 of 30']);
   });
 
   it('offers the Sights filter, which reveals a far sight', async () => {

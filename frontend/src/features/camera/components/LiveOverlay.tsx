@@ -6,6 +6,7 @@ import {
   ApproximatePositionPill,
   LocationBanner,
   useHighAccuracyLocation,
+  useSteadyPosition,
 } from '@/features/location';
 import {
   clearFilters,
@@ -18,7 +19,6 @@ import { updateSettings, useSettings } from '@/features/settings';
 import { SIGHTS_CATEGORY_ID } from '../constants';
 import { useCameraPose } from '../hooks/use-orientation';
 import { useOverlayMetrics } from '../hooks/use-overlay-metrics';
-import { useSteadyPosition } from '../hooks/use-steady-position';
 import { useLiveOverlayStatus } from '../store';
 import { PlaceOverlay } from './PlaceOverlay';
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/features/settings';
-import { RADIUS_STEP_M } from '../../constants';
+import { MAX_MARKER_COUNT, RADIUS_STEP_M } from '../../constants';
 import { OverlayText } from '../OverlayText';
 
 interface RadiusControlProps {
@@ -23,12 +23,19 @@ export const RadiusControl = memo(function RadiusControl({
   const { colors } = useTheme();
   const { t, i18n } = useTranslation();
   const distance = formatDistance(radiusM, i18n.language);
+  // Above the limit, `MarkerLimitNotice` shows the count.
+  const hasCount = inViewCount > 0 && inViewCount <= MAX_MARKER_COUNT;
   return (
     <View style={styles.control}>
       <View style={styles.line}>
         <OverlayText variant="bodyStrong">{t('camera.within', { distance })}</OverlayText>
-        {inViewCount > 0 && (
-          <OverlayText variant="micro" color="textSecondary" style={styles.count}>
+        {hasCount && (
+          <OverlayText
+            variant="micro"
+            color="textSecondary"
+            adjustsFontSizeToFit
+            style={styles.count}
+          >
             {t('camera.inView', { inViewCount })}
           </OverlayText>
         )}
@@ -68,6 +75,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'none',
   },
-  count: { flexShrink: 1 },
+  count: { flex: 1, textAlign: 'right' },
   slider: { height: MIN_TOUCH_SIZE, marginVertical: -SPACING.xs },
 });

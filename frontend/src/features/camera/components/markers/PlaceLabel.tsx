@@ -47,6 +47,11 @@ export interface PlaceLabelProps {
   highlightedId: DerivedValue<string | null>;
 }
 
+/** A single word is truncated, because a second line would split it at an arbitrary letter. */
+function getMaxLineCount(name: string): number {
+  return /[ -]/.test(name) ? 2 : 1;
+}
+
 export const PlaceLabel = memo(function PlaceLabel({
   label,
   pose,
@@ -83,7 +88,11 @@ export const PlaceLabel = memo(function PlaceLabel({
         >
           <CategoryIcon category={place.category} size={ICON_SIZE} />
           <View style={styles.texts}>
-            <OverlayText variant="smallStrong" numberOfLines={2} style={styles.name}>
+            <OverlayText
+              variant="smallStrong"
+              numberOfLines={getMaxLineCount(place.title)}
+              style={styles.name}
+            >
               {place.title}
             </OverlayText>
             <OverlayText variant="microStrong" color="primary" style={styles.distance}>
