@@ -18,7 +18,7 @@ RUN npm run build
 FROM manifests
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=4000
 RUN npm ci --workspace backend --workspace domain --omit=dev --ignore-scripts && npm cache clean --force
-COPY tsconfig.base.json ./
+COPY tsconfig.json tsconfig.base.json ./
 COPY domain domain
 COPY design design
 COPY backend backend

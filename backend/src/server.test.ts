@@ -20,7 +20,8 @@ function spawnServer(overrides: Record<string, string>) {
   child.stdout.on('data', (chunk) => (output.stdout += chunk));
   child.stderr.on('data', (chunk) => (output.stderr += chunk));
   const completion = once(child, 'close').then(([exitCode]) => ({ exitCode, ...output }));
-  return { child, output, completion };
+  const waitForUrl = () => waitUntil(() => output.stdout.match(/http:\/\/127\.0\.0\.1:\d+/)?.[0]);
+  return { child, completion, waitForUrl };
 }
 
 function getWithKeepAlive(url: string) {
@@ -36,10 +37,18 @@ function isUnavailable(serverUrl: string) {
   );
 }
 
+it('renders a page without a build step', async () => {
+  const { url } = await setUpDatabase();
+
+  const response = await fetch(await spawnServer({ DATABASE_URL: url }).waitForUrl());
+
+  expect(await response.text()).toContain('This guide is being prepared');
+});
+
 it('finishes an open request after SIGTERM, then exits', async () => {
   const { url, database } = await setUpDatabase();
-  const { child, output, completion } = spawnServer({ DATABASE_URL: url });
-  const [serverUrl] = await waitUntil(() => output.stdout.match(/http:\/\/127\.0\.0\.1:\d+/));
+  const { child, completion, waitForUrl } = spawnServer({ DATABASE_URL: url });
+  const serverUrl = await waitForUrl();
   const lock = await lockTable(database, 'categories');
   const response = getWithKeepAlive(`${serverUrl}/content`);
   await lock.waitForBlockedQuery();

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';

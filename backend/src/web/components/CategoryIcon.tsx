@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { CategoryNode } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { getIconPath } from '../../core/icons';

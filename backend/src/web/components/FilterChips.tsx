@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { getCategoryPath, listBusinessCategories, type CategoryNode } from '@lookabout/domain';
 import { mdiCheck, mdiClockOutline } from '@mdi/js';
 import type { PropsWithChildren, ReactElement } from 'react';

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { CSSProperties, ReactElement } from 'react';
 
 export function HeroTitle({ overline, title }: { overline: string; title: string }): ReactElement {

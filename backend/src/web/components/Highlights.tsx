@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { CatalogPlace } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { useMessages } from '../page-context';

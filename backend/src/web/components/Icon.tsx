@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { ReactElement } from 'react';
 
 /** `path` is an export of @mdi/js. The icon is decorative and scales with the font size. */

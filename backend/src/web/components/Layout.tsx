@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { THEME_COLORS, THEME_NAMES } from '@lookabout/domain';
 import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { FAVICON, FONT_PACKAGES, STYLESHEET } from '../assets';

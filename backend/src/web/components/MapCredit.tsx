@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { ReactElement } from 'react';
 import { useMessages } from '../page-context';
 

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { containsCoordinate, MAX_TILE_ZOOM, type CatalogPlace } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { getTileUrl, listMapTiles, TILE_SIZE_CSS_PX } from '../map-tiles';

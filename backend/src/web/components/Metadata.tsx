@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { PlaceImage } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { useGuide } from '../page-context';

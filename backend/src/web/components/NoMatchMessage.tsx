@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { mdiMagnifyRemoveOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { getListPath, type ListSelection } from '../list-selection';

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { ReactElement } from 'react';
 import { getListPath, type ListSelection } from '../list-selection';
 import { useMessages } from '../page-context';

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import {
   computeDistanceM,
   formatDistance,

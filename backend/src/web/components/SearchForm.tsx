@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { mdiMagnify } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { getListPath, MAX_QUERY_LENGTH, type ListSelection } from '../list-selection';

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 interface SectionProps extends PropsWithChildren {

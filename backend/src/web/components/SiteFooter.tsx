@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { ReactElement } from 'react';
 import type { TownRecord } from '../../services/town-settings';
 import { useMessages } from '../page-context';

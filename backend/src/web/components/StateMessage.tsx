@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Icon } from './Icon';
 

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { ReactElement } from 'react';
 import { Layout } from '../components/Layout';
 import { Metadata } from '../components/Metadata';

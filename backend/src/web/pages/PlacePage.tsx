@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { formatAddress, getCategoryPath, type CatalogPlace } from '@lookabout/domain';
 import { mdiCellphoneMarker } from '@mdi/js';
 import type { ReactElement } from 'react';

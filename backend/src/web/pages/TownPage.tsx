@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import type { Catalog, CatalogPlace, Coordinate } from '@lookabout/domain';
 import { mdiClockOutline } from '@mdi/js';
 import type { ReactElement } from 'react';

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import accepts from '@fastify/accepts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
