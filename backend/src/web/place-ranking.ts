@@ -13,15 +13,22 @@ import {
 
 const NEARBY_MARGIN_M = 500;
 const NEARBY_PLACE_COUNT = 6;
+/** One photo outweighs all else. */
+const SCORES = { photo: 20, name: 5, description: 3, detail: 1 };
 
 export interface CategorySection {
   category: CategoryNode;
   places: CatalogPlace[];
 }
 
-/** A photo outweighs a description, and a description outweighs a name. */
-function scoreCompleteness({ images, description, name }: CatalogPlace): number {
-  return 4 * images.length + 2 * Number(description !== '') + Number(name !== '');
+function scoreCompleteness(place: CatalogPlace): number {
+  const details = [place.website, place.phone, place.openingHours.at(0), place.keywords.at(0)];
+  return (
+    SCORES.photo * place.images.length +
+    SCORES.name * Number(place.name !== '') +
+    SCORES.description * Number(place.description !== '') +
+    SCORES.detail * details.filter(Boolean).length
+  );
 }
 
 /** Orders the matches of `query`: those with it in their title first, then the most complete. */

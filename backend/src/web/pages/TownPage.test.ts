@@ -24,6 +24,15 @@ it('highlights the sight with a photo first', async () => {
   expect((await getPage('/')).getTexts('[aria-label=Highlights] a')).toEqual(['Tower', 'Abbey']);
 });
 
+it('highlights the sight with more details first while none has a photo', async () => {
+  const { getPage } = await setUpGuide(
+    { name: 'Abbey' },
+    { name: 'Tower', website: 'tower.example' },
+  );
+
+  expect((await getPage('/')).getTexts('[aria-label=Highlights] a')).toEqual(['Tower', 'Abbey']);
+});
+
 it('omits a deleted place', async () => {
   const { getPage } = await setUpGuide({ name: 'Abbey' }, { name: 'Tower', deleted: true });
 
