@@ -11,8 +11,6 @@ import { importOsmExtract } from './osm-import';
 import { getTown } from './town-settings';
 
 const HEARTBEAT_INTERVAL_MS = 1000;
-const UNEXPECTED_FAILURE_MESSAGE =
-  'The server could not complete the import. Its log has the cause.';
 
 type MapImportRow = typeof mapImports.$inferSelect;
 
@@ -26,6 +24,21 @@ async function updateRunningImport(
     .update(mapImports)
     .set({ ...changes, updatedAt: new Date() })
     .where(and(eq(mapImports.id, importId), isNotNull(mapImports.content)));
+}
+
+function recordOutcome(
+  database: Database,
+  importId: string,
+  status: MapImportStatus,
+): Promise<void> {
+  return updateRunningImport(database, importId, { status, content: null });
+}
+
+export function recordUnexpectedFailure(database: Database, importId: string): Promise<void> {
+  return recordOutcome(database, importId, {
+    state: 'failed',
+    message: 'The server could not complete the import. Its log has the cause.',
+  });
 }
 
 async function importUpload(
@@ -48,9 +61,8 @@ async function importUpload(
 
 /** Imports a stored upload, and records progress and outcome. Rejects only for an unexpected error. */
 export async function runMapImport(database: Database, importId: string): Promise<void> {
-  const upload = (await database.select().from(mapImports).where(eq(mapImports.id, importId))).at(
-    0,
-  );
+  const uploads = await database.select().from(mapImports).where(eq(mapImports.id, importId));
+  const upload = uploads.at(0);
   if (!upload?.content) return;
 
   let runningStatus = upload.status;
@@ -58,21 +70,15 @@ export async function runMapImport(database: Database, importId: string): Promis
     // The next heartbeat replaces one that fails.
     updateRunningImport(database, importId, { status: runningStatus }).catch(() => undefined);
   }, HEARTBEAT_INTERVAL_MS);
-  const recordOutcome = (status: MapImportStatus): Promise<void> =>
-    updateRunningImport(database, importId, { status, content: null });
 
   try {
     const result = await importUpload(database, upload, upload.content, (progress) => {
       runningStatus = { state: 'running', progress };
     });
-    await recordOutcome({ state: 'succeeded', result });
+    await recordOutcome(database, importId, { state: 'succeeded', result });
   } catch (error) {
-    const isExpected = error instanceof DomainError;
-    await recordOutcome({
-      state: 'failed',
-      message: isExpected ? error.message : UNEXPECTED_FAILURE_MESSAGE,
-    });
-    if (!isExpected) throw error;
+    if (!(error instanceof DomainError)) throw error;
+    await recordOutcome(database, importId, { state: 'failed', message: error.message });
   } finally {
     clearInterval(heartbeatTimer);
   }
