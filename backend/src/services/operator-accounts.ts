@@ -2,7 +2,7 @@ import type { Credentials, PasswordChange } from '@lookabout/domain';
 import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../core/database';
-import { AuthenticationError, InvalidInputError } from '../core/errors';
+import { AuthenticationError, InvalidInputError, NotFoundError } from '../core/errors';
 import { operators, operatorSessions } from '../models/operator';
 import { createSession, type SessionTokens } from './operator-sessions';
 import { throttlePasswordCheck, type PasswordAttempt } from './password-throttle';
@@ -23,6 +23,17 @@ export async function saveOperator(
     await transaction.delete(operatorSessions).where(eq(operatorSessions.operatorId, id));
     return { isNew: existingCount === 0 };
   });
+}
+
+export async function listOperatorEmails(database: Database): Promise<string[]> {
+  const rows = await database.select().from(operators).orderBy(operators.email);
+  return rows.map(({ email }) => email);
+}
+
+/** Also ends the sessions of `email`. */
+export async function deleteOperator(database: Database, email: string): Promise<void> {
+  const { rowCount } = await database.delete(operators).where(eq(operators.email, email));
+  if (rowCount === 0) throw new NotFoundError(`No operator has the address ${email}.`);
 }
 
 /** Returns the operator's id, or null for an unknown e-mail address or a wrong `password`. */

@@ -50,7 +50,7 @@ export async function getSession(database: Database, token: string): Promise<Ope
       ),
     );
   if (sessions.length === 0)
-    throw new AuthenticationError('Your session had ended. Try again once you are signed in.');
+    throw new AuthenticationError('Your session has ended. Try again once you are signed in.');
   return { ...sessions[0], token };
 }
 
