@@ -1,6 +1,8 @@
 import type { Database } from '@lookabout/backend/src/core/database';
-import { operators } from '@lookabout/backend/src/models/operator';
-import { saveOperator } from '@lookabout/backend/src/services/operator-accounts';
+import {
+  listOperatorEmails,
+  saveOperator,
+} from '@lookabout/backend/src/services/operator-accounts';
 import type { Credentials } from '@lookabout/domain';
 
 export const TEST_LOGIN: Credentials = {
@@ -10,5 +12,12 @@ export const TEST_LOGIN: Credentials = {
 
 /** Adds nothing to a database that has an operator, so a real guide never gets this public password. */
 export async function ensureTestLogin(database: Database): Promise<void> {
-  if ((await database.$count(operators)) === 0) await saveOperator(database, TEST_LOGIN);
+  if ((await listOperatorEmails(database)).length === 0) await saveOperator(database, TEST_LOGIN);
+}
+
+export async function describeLogin(database: Database): Promise<string> {
+  const emails = await listOperatorEmails(database);
+  return emails.includes(TEST_LOGIN.email)
+    ? `${TEST_LOGIN.email}, password ${TEST_LOGIN.password}`
+    : `${emails.join(', ')} (create-operator resets a password)`;
 }

@@ -1,10 +1,10 @@
-import { connectDatabase } from '@lookabout/backend/src/core/database';
+import { connectDatabase, type Database } from '@lookabout/backend/src/core/database';
 import { migrateDatabase } from '@lookabout/backend/src/core/migrations';
 import { findTown } from '@lookabout/backend/src/services/town-settings';
 import { DatabaseError, escapeIdentifier } from 'pg';
 import { seedSampleTown } from '../sample-town/seed-sample-town';
 import { SAMPLE_TOWN } from '../sample-town/town';
-import { ensureTestLogin } from '../test-login';
+import { describeLogin, ensureTestLogin } from '../test-login';
 
 const MISSING_DATABASE_SQLSTATE = '3D000';
 
@@ -16,8 +16,14 @@ async function createDatabase(databaseUrl: string): Promise<void> {
   await pool.query(`create database ${escapeIdentifier(databaseName)}`).finally(() => pool.end());
 }
 
+/** `seedSampleTown` names the operator last, and a second run completes an interrupted one. */
+async function needsSampleTown(database: Database): Promise<boolean> {
+  const town = await findTown(database);
+  return town === null || (town.name === SAMPLE_TOWN.name && town.operatorName === '');
+}
+
 /** Creates and migrates the database of `databaseUrl`, and adds the test login and the sample town where needed. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+export async function prepareDatabase(databaseUrl: string): Promise<{ loginText: string }> {
   const database = connectDatabase(databaseUrl);
   try {
     await database.$client.query('select 1').catch((error: unknown) => {
@@ -27,10 +33,11 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
     });
     await migrateDatabase(database);
     await ensureTestLogin(database);
-    if (await findTown(database)) return;
-
-    console.log(`Building the sample town, ${SAMPLE_TOWN.name}…`);
-    await seedSampleTown(database);
+    if (await needsSampleTown(database)) {
+      console.log(`Building the sample town, ${SAMPLE_TOWN.name}…`);
+      await seedSampleTown(database);
+    }
+    return { loginText: await describeLogin(database) };
   } finally {
     await database.$client.end();
   }

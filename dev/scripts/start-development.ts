@@ -1,16 +1,18 @@
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { reportFatalError } from '@lookabout/backend/src/core/fatal-error';
 import { startServer } from '@lookabout/backend/src/start-server';
 import { startMailServer } from '@lookabout/backend/test/mail-server';
 import type { ParsedMail } from 'mailparser';
 import { probePort } from '../servers/probe-port';
-import { TEST_LOGIN } from '../test-login';
 import { buildConsole } from './build-console';
 import { parseDevelopmentConfig } from './development-config';
 import { prepareDatabase } from './development-database';
 import { spawnExpo } from './expo-cli';
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8081);
+const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+const POLL_INTERVAL_MS = 250;
 
 function printMail({ subject, replyTo, text }: ParsedMail): void {
   console.log(
@@ -18,15 +20,22 @@ function printMail({ subject, replyTo, text }: ParsedMail): void {
   );
 }
 
-function printUrls(apiUrl: string): void {
+function printUrls(apiUrl: string, loginText: string): void {
   console.log(`
-  App preview        http://localhost:${PREVIEW_PORT}
+  App preview        ${PREVIEW_URL}
   Web guide and API  ${apiUrl}
   Operator console   ${apiUrl}/admin
-  Test login         ${TEST_LOGIN.email}, password ${TEST_LOGIN.password}
+  Sign in as         ${loginText}
 
   Mail to the operator is printed here. Ctrl-C stops everything.
 `);
+}
+
+/** Its timer does not keep the process alive if the bundler exits before it listens. */
+async function waitForPreview(): Promise<void> {
+  while (!(await fetch(PREVIEW_URL, { method: 'HEAD' }).catch(() => null))) {
+    await setTimeout(POLL_INTERVAL_MS, undefined, { ref: false });
+  }
 }
 
 /** Resolves when the bundler exits. It stays on loopback: the preview needs a secure context. */
@@ -46,11 +55,12 @@ async function runPreviewBundler(apiUrl: string): Promise<void> {
 const mailServer = await startMailServer(printMail);
 try {
   const config = parseDevelopmentConfig({ ...process.env, SMTP_URL: mailServer.url });
-  await prepareDatabase(config.databaseUrl);
+  const { loginText } = await prepareDatabase(config.databaseUrl);
   await probePort(PREVIEW_PORT);
+  console.log('Building the operator console…');
   await buildConsole();
   const backend = await startServer(config);
-  printUrls(config.publicBaseUrl);
+  void waitForPreview().then(() => printUrls(config.publicBaseUrl, loginText));
   await runPreviewBundler(config.publicBaseUrl).finally(backend.close);
 } catch (error) {
   reportFatalError(error);
