@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { zod4Resolver } from 'mantine-form-zod-resolver';
 import type { z } from 'zod';
-import { ApiError } from '@/services/api-client';
+import { getErrorField } from '@/services/api-client';
 import { useUnsavedChanges } from './use-unsaved-changes';
 
 interface ApiFormOptions<Values, Input, Result> {
@@ -25,10 +25,6 @@ export interface ApiForm<Values> {
   form: UseFormReturnType<Values>;
   submitForm: ReturnType<UseFormReturnType<Values>['onSubmit']>;
   status: SaveStatus;
-}
-
-function getErrorField(error: Error): string | undefined {
-  return error instanceof ApiError ? error.field : undefined;
 }
 
 /** A form that shows the errors of `schema` and of the server at their fields, and guards its changes. */

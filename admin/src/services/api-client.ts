@@ -19,6 +19,10 @@ export function hasStatus(error: unknown, status: HttpStatusCode): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+export function getErrorField(error: unknown): string | undefined {
+  return error instanceof ApiError ? error.field : undefined;
+}
+
 function toApiError({ response }: AxiosError<{ message?: string; field?: string }>): ApiError {
   if (!response)
     return new ApiError('The server cannot be reached. Check your connection, then try again.');

@@ -4,6 +4,7 @@ import { isDatabaseOutage } from '../core/database-errors';
 import {
   AuthenticationError,
   ConflictError,
+  DomainError,
   ForbiddenError,
   InvalidInputError,
   LimitExceededError,
@@ -30,11 +31,11 @@ type HttpError = Omit<ErrorResponse, 'error'> & { statusCode: number };
 
 function translateDomainError(error: Error): HttpError | null {
   const status = DOMAIN_ERROR_STATUSES.find(({ errorClass }) => error instanceof errorClass);
-  if (!status) return null;
+  if (!status || !(error instanceof DomainError)) return null;
   return {
     statusCode: status.statusCode,
     message: error.message,
-    field: error instanceof InvalidInputError ? error.field : undefined,
+    field: error.field,
     code: error instanceof UnprocessableError ? error.code : undefined,
   };
 }

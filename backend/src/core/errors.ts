@@ -1,14 +1,15 @@
 /** An expected failure. Its message is shown to the API client or the operator. */
-export abstract class DomainError extends Error {}
-
-export class InvalidInputError extends DomainError {
+export abstract class DomainError extends Error {
   constructor(
     message: string,
+    /** The input field that caused it. */
     readonly field?: string,
   ) {
     super(message);
   }
 }
+
+export class InvalidInputError extends DomainError {}
 
 /** The input is well-formed, but the request cannot be fulfilled for it. */
 export class UnprocessableError extends DomainError {

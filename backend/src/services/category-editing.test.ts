@@ -1,3 +1,4 @@
+import type { CategoryInput } from '@lookabout/domain';
 import { beforeEach, expect, it } from 'vitest';
 import { setUpDatabase } from '../../test/scoped-fixtures';
 import { storePlaces } from '../../test/store-places';
@@ -19,6 +20,13 @@ beforeEach(async () => {
   ({ database } = await setUpDatabase());
 });
 
+function editCategory(categoryId: string, changes: Partial<CategoryInput>) {
+  return updateCategory(database, categoryId, {
+    fields: { ...WINE, ...changes },
+    baseFields: WINE,
+  });
+}
+
 it('creates a sub-category in an empty database', async () => {
   const category = await createCategory(database, { ...WINE, parentId: 'food' });
 
@@ -28,9 +36,25 @@ it('creates a sub-category in an empty database', async () => {
 it('raises the content version for a new name', async () => {
   const { id } = await createCategory(database, WINE);
 
-  await updateCategory(database, id, { ...WINE, name: 'Wineries' });
+  await editCategory(id, { name: 'Wineries' });
 
   expect((await getCurrentRevision(database)).version).toBe(2);
+});
+
+it('refuses a name that would replace a newer one', async () => {
+  const { id } = await createCategory(database, WINE);
+  await editCategory(id, { name: 'Wineries' });
+
+  await expect(editCategory(id, { name: 'Vineyards' })).rejects.toThrow('“Wineries”');
+});
+
+it.each([
+  ['cafe', true],
+  ['museum', false],
+])('reports for %s that isBusiness is %s', async (id, isBusiness) => {
+  expect(await listCategoryDetails(database)).toContainEqual(
+    expect.objectContaining({ id, isBusiness }),
+  );
 });
 
 it('counts the published places of a category', async () => {
@@ -58,9 +82,7 @@ it('refuses the name of a sibling', async () => {
 it('refuses a category as its own parent', async () => {
   const { id } = await createCategory(database, WINE);
 
-  await expect(updateCategory(database, id, { ...WINE, parentId: id })).rejects.toThrow(
-    'cannot belong to itself',
-  );
+  await expect(editCategory(id, { parentId: id })).rejects.toThrow('cannot belong to itself');
 });
 
 it('refuses a descendant as parent', async () => {
@@ -68,9 +90,7 @@ it('refuses a descendant as parent', async () => {
   const child = await createCategory(database, { ...WINE, parentId: id });
   const grandchild = await createCategory(database, { ...WINE, parentId: child.id });
 
-  await expect(updateCategory(database, id, { ...WINE, parentId: grandchild.id })).rejects.toThrow(
-    'its sub-categories',
-  );
+  await expect(editCategory(id, { parentId: grandchild.id })).rejects.toThrow('its sub-categories');
 });
 
 it('deletes an unused category', async () => {

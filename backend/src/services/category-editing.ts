@@ -4,10 +4,12 @@ import {
   BUILT_IN_CATEGORIES,
   buildCategoryTree,
   expandCategoryIds,
+  getCategoryPath,
   normalizeSearchText,
   type Category,
   type CategoryDetails,
   type CategoryInput,
+  type FormEdit,
 } from '@lookabout/domain';
 import { count, eq, not } from 'drizzle-orm';
 import type { Database, QueryExecutor } from '../core/database';
@@ -15,12 +17,14 @@ import { ConflictError, InvalidInputError, NotFoundError } from '../core/errors'
 import { getIconPath, isIconName } from '../core/icons';
 import { categories } from '../models/category';
 import { places } from '../models/place';
+import { isBusinessCategory } from '../osm/places/place-details';
 import {
   ensureBuiltInCategories,
   listAvailableCategories,
   listCategories,
 } from './category-records';
 import { writeContent, type ContentChange } from './content-transaction';
+import { applyFormEdit } from './form-edits';
 
 /** Every import creates these again, and the app's colours and filters refer to them. */
 const PROTECTED_IDS = new Set(
@@ -35,12 +39,15 @@ export async function listCategoryDetails(executor: QueryExecutor): Promise<Cate
     .where(not(places.deleted))
     .groupBy(places.categoryId);
   const placeCountsById = new Map(countRows.map(({ id, placeCount }) => [id, placeCount]));
+  const availableCategories = await listAvailableCategories(executor);
+  const tree = buildCategoryTree(availableCategories);
 
-  return (await listAvailableCategories(executor)).map((category) => ({
+  return availableCategories.map((category) => ({
     ...category,
     iconPath: getIconPath(category.icon),
     placeCount: placeCountsById.get(category.id) ?? 0,
     isActive: storedIds.has(category.id) || PROTECTED_IDS.has(category.id),
+    isBusiness: isBusinessCategory(category.id, getCategoryPath(tree, category.id)[0].id),
     isProtected: PROTECTED_IDS.has(category.id),
   }));
 }
@@ -113,11 +120,11 @@ export function createCategory(database: Database, input: CategoryInput): Promis
 export function updateCategory(
   database: Database,
   categoryId: string,
-  input: CategoryInput,
+  edit: FormEdit<CategoryInput>,
 ): Promise<Category> {
   return writeContent(database, async (change) => {
     const currentCategory = await getCategory(change.transaction, categoryId);
-    const category = { ...currentCategory, ...input };
+    const category = applyFormEdit(currentCategory, edit);
     return isDeepStrictEqual(category, currentCategory) ? category : saveCategory(change, category);
   });
 }

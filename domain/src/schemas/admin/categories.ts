@@ -23,6 +23,8 @@ export interface CategoryDetails extends Category {
   placeCount: number;
   /** False for a built-in sub-category that is stored only once a place uses it. */
   isActive: boolean;
+  /** Whether a new place of this category starts in the shopping guide. */
+  isBusiness: boolean;
   /** True for a built-in top-level category, which can be neither moved nor deleted. */
   isProtected: boolean;
 }

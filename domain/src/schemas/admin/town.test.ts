@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { countryCodeSchema, timeZoneSchema } from './town';
+import { countryCodeSchema, legalTextsSchema, timeZoneSchema } from './town';
 
 it('converts a country code to upper case', () => {
   expect(countryCodeSchema.parse('mc')).toBe('MC');
@@ -11,4 +11,10 @@ it.each(['Germany', 'XX', 'D'])('rejects the country code %s', (code) => {
 
 it('rejects an unknown time zone', () => {
   expect(timeZoneSchema.safeParse('Europe/Testford').success).toBe(false);
+});
+
+it('rejects a blank privacy policy', () => {
+  const { error } = legalTextsSchema.safeParse({ privacyPolicy: ' ', legalNotice: '' });
+
+  expect(error?.issues).toMatchObject([{ path: ['privacyPolicy'] }]);
 });

@@ -40,11 +40,16 @@ export const countryCodeSchema = z
 
 export const townBasicsSchema = z.object({
   name: townNameSchema,
-  timeZone: timeZoneSchema,
   countryCode: countryCodeSchema,
+  timeZone: timeZoneSchema,
   region: allowBlank(createTextSchema(MAX_NAME_LENGTH)),
 });
 export type TownBasics = z.infer<typeof townBasicsSchema>;
+
+export interface TownBasicsResult {
+  /** Set when the public holidays of the country or the region are unknown. */
+  holidayWarning: string | null;
+}
 
 export const operatorDetailsSchema = z.object({
   operatorName: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter the name of your office'),
@@ -56,7 +61,7 @@ export const operatorDetailsSchema = z.object({
 export type OperatorDetails = z.infer<typeof operatorDetailsSchema>;
 
 export const legalTextsSchema = z.object({
-  privacyPolicy: createTextSchema(MAX_LEGAL_TEXT_LENGTH),
+  privacyPolicy: createTextSchema(MAX_LEGAL_TEXT_LENGTH).min(1, 'Enter your privacy policy'),
   legalNotice: createTextSchema(MAX_LEGAL_TEXT_LENGTH),
 });
 export type LegalTexts = z.infer<typeof legalTextsSchema>;

@@ -4,7 +4,7 @@ import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
 import { FormFooter } from '@/components/FormFooter';
-import { useApiForm } from '@/hooks/use-api-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { hasUnsavedChanges } from '@/hooks/use-unsaved-changes';
 import { showSuccess } from '@/services/toasts';
 import { createCategory, updateCategory } from '../services/categories.api';
@@ -22,10 +22,11 @@ interface CategoryFormProps {
 }
 
 function CategoryForm({ category, onClose }: CategoryFormProps): ReactElement {
-  const { form, submitForm, status } = useApiForm({
+  const { form, submitForm, status } = useEditForm({
     schema: categoryInputSchema,
-    initialValues: category ?? NEW_CATEGORY,
-    saveInput: (input) => (category ? updateCategory(category.id, input) : createCategory(input)),
+    storedRecord: category ?? NEW_CATEGORY,
+    saveEdit: (edit) =>
+      category ? updateCategory(category.id, edit) : createCategory(edit.fields),
     onSaved: () => {
       showSuccess('The category is saved.');
       onClose();

@@ -1,4 +1,4 @@
-import type { CategoryDetails, CategoryIcon, CategoryInput } from '@lookabout/domain';
+import type { CategoryDetails, CategoryIcon, CategoryInput, FormEdit } from '@lookabout/domain';
 import { apiClient, fetchJson } from '@/services/api-client';
 
 export function fetchCategories(): Promise<CategoryDetails[]> {
@@ -13,8 +13,11 @@ export async function createCategory(input: CategoryInput): Promise<void> {
   await apiClient.post('/categories', input);
 }
 
-export async function updateCategory(categoryId: string, input: CategoryInput): Promise<void> {
-  await apiClient.put(`/categories/${categoryId}`, input);
+export async function updateCategory(
+  categoryId: string,
+  edit: FormEdit<CategoryInput>,
+): Promise<void> {
+  await apiClient.put(`/categories/${categoryId}`, edit);
 }
 
 export async function deleteCategory(categoryId: string): Promise<void> {

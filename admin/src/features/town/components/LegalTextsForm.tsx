@@ -2,7 +2,7 @@ import { legalTextsSchema } from '@lookabout/domain';
 import { Anchor, Stack, Textarea } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { FormFooter } from '@/components/FormFooter';
-import { useApiForm } from '@/hooks/use-api-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { saveLegalTexts } from '../services/town.api';
 import type { TownFormProps } from '../types';
 
@@ -12,10 +12,10 @@ const LEGAL_PAGES = [
 ] as const;
 
 export function LegalTextsForm({ town, submitLabel, onSaved }: TownFormProps): ReactElement {
-  const { form, submitForm, status } = useApiForm({
+  const { form, submitForm, status } = useEditForm({
     schema: legalTextsSchema,
-    initialValues: town,
-    saveInput: saveLegalTexts,
+    storedRecord: town,
+    saveEdit: saveLegalTexts,
     onSaved,
   });
 

@@ -3,15 +3,15 @@ import { Stack, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/FieldGrid';
 import { FormFooter } from '@/components/FormFooter';
-import { useApiForm } from '@/hooks/use-api-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { saveOperatorDetails } from '../services/town.api';
 import type { TownFormProps } from '../types';
 
 export function OperatorForm({ town, submitLabel, onSaved }: TownFormProps): ReactElement {
-  const { form, submitForm, status } = useApiForm({
+  const { form, submitForm, status } = useEditForm({
     schema: operatorDetailsSchema,
-    initialValues: town,
-    saveInput: saveOperatorDetails,
+    storedRecord: town,
+    saveEdit: saveOperatorDetails,
     onSaved,
   });
 

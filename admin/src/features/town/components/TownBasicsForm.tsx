@@ -1,60 +1,67 @@
 import { townBasicsSchema, type TownBasics, type TownSettings } from '@lookabout/domain';
-import { NativeSelect, Select, Stack, TextInput } from '@mantine/core';
+import { NativeSelect, Stack, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { FieldGrid } from '@/components/FieldGrid';
 import { FormFooter } from '@/components/FormFooter';
-import { useApiForm } from '@/hooks/use-api-form';
-import { listCountryOptions, listTimeZoneOptions } from '../services/region-options';
+import { useEditForm } from '@/hooks/use-edit-form';
+import { showWarning } from '@/services/toasts';
+import {
+  findOnlyTimeZone,
+  listCountryOptions,
+  listTimeZoneOptions,
+} from '../services/region-options';
 import { saveTownBasics } from '../services/town.api';
 import type { TownFormProps } from '../types';
 
-const NEW_TOWN: TownBasics = {
-  name: '',
-  timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-  countryCode: '',
-  region: null,
-};
+const NEW_TOWN: TownBasics = { name: '', timeZone: '', countryCode: '', region: null };
+const EMPTY_OPTION = { value: '', label: 'Choose…' };
 
-/** The shared message asks for a code, which the operator never sees here. */
-const formSchema = townBasicsSchema.extend({ countryCode: z.string().min(1, 'Choose a country') });
+/** The shared messages ask for codes, which the operator never types here. */
+const formSchema = townBasicsSchema.extend({
+  countryCode: z.string().min(1, 'Choose a country'),
+  timeZone: z.string().min(1, 'Choose a time zone'),
+});
 
 export function TownBasicsForm({
   town,
   submitLabel,
   onSaved,
 }: TownFormProps<TownSettings | null>): ReactElement {
-  const initialValues: TownBasics = town ?? NEW_TOWN;
-  const [countryOptions] = useState(() => [
-    { value: '', label: 'Choose…' },
-    ...listCountryOptions(),
-  ]);
-  const [timeZoneOptions] = useState(() => listTimeZoneOptions(initialValues.timeZone));
-  const { form, submitForm, status } = useApiForm({
+  const [countryOptions] = useState(listCountryOptions);
+  const { form, submitForm, status } = useEditForm({
     schema: formSchema,
-    initialValues,
-    saveInput: saveTownBasics,
-    onSaved,
+    storedRecord: town ?? NEW_TOWN,
+    saveEdit: saveTownBasics,
+    onSaved: ({ holidayWarning }) => {
+      if (holidayWarning) showWarning(holidayWarning);
+      onSaved();
+    },
   });
+  const selectCountry = (countryCode: string): void => {
+    form.setFieldValue('countryCode', countryCode);
+    form.setFieldValue('timeZone', findOnlyTimeZone(countryCode) ?? '');
+  };
 
   return (
     <form onSubmit={submitForm} noValidate>
       <Stack gap="lg">
         <FieldGrid>
           <TextInput label="Name of the town" {...form.getInputProps('name')} />
-          <Select
-            label="Time zone"
-            description="Opening hours are in this time zone."
-            data={timeZoneOptions}
-            {...form.getInputProps('timeZone')}
-            onFocus={(event) => event.currentTarget.select()}
+          <NativeSelect
+            label="Country"
+            data={[EMPTY_OPTION, ...countryOptions]}
+            {...form.getInputProps('countryCode')}
+            onChange={(event) => selectCountry(event.currentTarget.value)}
           />
         </FieldGrid>
         <FieldGrid>
           <NativeSelect
-            label="Country"
-            data={countryOptions}
-            {...form.getInputProps('countryCode')}
+            label="Time zone"
+            description="Opening hours are in this time zone."
+            disabled={!form.values.countryCode}
+            data={[EMPTY_OPTION, ...listTimeZoneOptions(form.values)]}
+            {...form.getInputProps('timeZone')}
           />
           <TextInput
             label="State or region (optional)"

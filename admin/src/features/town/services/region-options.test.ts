@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { listCountryOptions, listTimeZoneOptions } from './region-options';
+import { findOnlyTimeZone, listCountryOptions, listTimeZoneOptions } from './region-options';
 
 it.each([
   ['Germany', 'DE'],
@@ -10,8 +10,29 @@ it.each([
   ]);
 });
 
+it.each([
+  ['MC', 'Europe/Monaco'],
+  ['DE', 'Europe/Berlin'],
+  ['ES', null],
+])('finds as the only time zone of %s: %s', (countryCode, expectedTimeZone) => {
+  expect(findOnlyTimeZone(countryCode)).toBe(expectedTimeZone);
+});
+
+it('lists only the time zones of the country', () => {
+  expect(listTimeZoneOptions({ countryCode: 'ES', timeZone: '' })).toMatchObject([
+    { value: 'Atlantic/Canary' },
+    { value: 'Europe/Madrid', label: 'Madrid (Central European Time)' },
+  ]);
+});
+
+it('lists other time zones for a country that has none of its own', () => {
+  expect(listTimeZoneOptions({ countryCode: 'XK', timeZone: '' })).toContainEqual(
+    expect.objectContaining({ value: 'Europe/Belgrade' }),
+  );
+});
+
 it('lists a stored time zone alias', () => {
-  expect(listTimeZoneOptions('US/Eastern')).toContainEqual({
+  expect(listTimeZoneOptions({ countryCode: 'US', timeZone: 'US/Eastern' })).toContainEqual({
     value: 'US/Eastern',
     label: 'US/Eastern',
   });

@@ -1,5 +1,6 @@
-import { findCountryName } from '@lookabout/domain';
+import { findCountryName, type TownBasics } from '@lookabout/domain';
 import type { ComboboxItem } from '@mantine/core';
+import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 /** Groupings, test locales and "unknown region", which `Intl` names too. */
@@ -21,8 +22,29 @@ export function listCountryOptions(): ComboboxItem[] {
     .sort((a, b) => a.label.localeCompare(b.label));
 }
 
-/** Includes `currentTimeZone`, which may be an alias that the browser does not list. */
-export function listTimeZoneOptions(currentTimeZone: string): ComboboxItem[] {
-  const timeZones = new Set([...Intl.supportedValuesOf('timeZone'), currentTimeZone]);
-  return [...timeZones].map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+function listCountryTimeZones(countryCode: string): RawTimeZone[] {
+  const timeZones = rawTimeZones.filter((timeZone) => timeZone.countryCode === countryCode);
+  // The IANA database assigns no zone to some territories, such as Kosovo.
+  return timeZones.length > 0 ? timeZones : rawTimeZones;
+}
+
+/** Returns null for a country with several time zones. */
+export function findOnlyTimeZone(countryCode: string): string | null {
+  const timeZones = listCountryTimeZones(countryCode);
+  return timeZones.length === 1 ? timeZones[0].name : null;
+}
+
+/** Lists the zones of `countryCode`, and `timeZone`, which the command line can set to any zone. */
+export function listTimeZoneOptions({
+  countryCode,
+  timeZone,
+}: Pick<TownBasics, 'countryCode' | 'timeZone'>): ComboboxItem[] {
+  const options = listCountryTimeZones(countryCode).map(
+    ({ name, mainCities, alternativeName }) => ({
+      value: name,
+      label: `${mainCities[0]} (${alternativeName})`,
+    }),
+  );
+  const isListed = !timeZone || options.some(({ value }) => value === timeZone);
+  return isListed ? options : [...options, { value: timeZone, label: timeZone }];
 }

@@ -1,9 +1,11 @@
 import type {
   Bounds,
+  FormEdit,
   LegalTexts,
   MapImport,
   OperatorDetails,
   TownBasics,
+  TownBasicsResult,
   TownSettings,
 } from '@lookabout/domain';
 import { apiClient, fetchJson, uploadFile } from '@/services/api-client';
@@ -12,16 +14,16 @@ export function fetchTown(): Promise<TownSettings | null> {
   return fetchJson('/town');
 }
 
-export async function saveTownBasics(basics: TownBasics): Promise<void> {
-  await apiClient.put('/town', basics);
+export async function saveTownBasics(edit: FormEdit<TownBasics>): Promise<TownBasicsResult> {
+  return (await apiClient.put<TownBasicsResult>('/town', edit)).data;
 }
 
-export async function saveOperatorDetails(details: OperatorDetails): Promise<void> {
-  await apiClient.put('/town/operator', details);
+export async function saveOperatorDetails(edit: FormEdit<OperatorDetails>): Promise<void> {
+  await apiClient.put('/town/operator', edit);
 }
 
-export async function saveLegalTexts(texts: LegalTexts): Promise<void> {
-  await apiClient.put('/town/legal-texts', texts);
+export async function saveLegalTexts(edit: FormEdit<LegalTexts>): Promise<void> {
+  await apiClient.put('/town/legal-texts', edit);
 }
 
 export function fetchMapImport(): Promise<MapImport | null> {
@@ -33,7 +35,7 @@ export function formatBounds({ west, south, east, north }: Bounds): string {
   return [west, south, east, north].join(', ');
 }
 
-/** Without `bounds`, the whole extract is imported. */
+/** `bounds` defaults to the extent of the buildings in `file`. */
 export function uploadExtract(
   file: File,
   bounds: Bounds | undefined,

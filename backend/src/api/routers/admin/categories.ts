@@ -1,4 +1,4 @@
-import { categoryInputSchema } from '@lookabout/domain';
+import { categoryInputSchema, createFormEditSchema } from '@lookabout/domain';
 import { z } from 'zod';
 import { idParamsSchema } from '../../../schemas/admin-requests';
 import {
@@ -21,7 +21,7 @@ export const categoriesRouter: Router = (app, { database }) => {
 
   app.put(
     '/admin/api/categories/:id',
-    { schema: { params: idParamsSchema, body: categoryInputSchema } },
+    { schema: { params: idParamsSchema, body: createFormEditSchema(categoryInputSchema) } },
     ({ params, body }) => updateCategory(database, params.id, body),
   );
 

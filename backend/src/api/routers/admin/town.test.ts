@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpConsoleApi, type ConsoleApi } from '../../../../test/console-client';
 import { ExtractBuilder } from '../../../../test/extract-builder';
 import { storeTown } from '../../../../test/store-content';
+import { storePlaces } from '../../../../test/store-places';
 import { startTestServer } from '../../../../test/test-server';
 import { waitUntil } from '../../../../test/wait-until';
 
@@ -15,20 +16,54 @@ beforeEach(async () => {
   api = await setUpConsoleApi({ rateLimitPerMinute: 100_000 });
 });
 
+function saveFields(path: string, fields: object, baseFields = {}) {
+  return api.sendRequest('PUT', path, { fields, baseFields });
+}
+
 async function getFeedTown() {
   return (await api.app.inject('/content')).json().town;
 }
 
 it('creates the town', async () => {
-  await api.sendRequest('PUT', '/town', BASICS);
+  await saveFields('/town', BASICS);
 
   expect(await getFeedTown()).toMatchObject({ name: 'Newford', timeZone: 'Europe/Paris' });
+});
+
+it('warns of a region without known holidays', async () => {
+  const response = await saveFields('/town', { ...BASICS, countryCode: 'DE', region: 'Bavvaria' });
+
+  expect(response.json().holidayWarning).toContain('Bavvaria');
+});
+
+it('applies the holidays of a new country to generated hours', async () => {
+  await storeTown(api.database);
+  await storePlaces(api.database, { hoursExpression: '09:00-18:00; PH off' });
+
+  await saveFields('/town', BASICS);
+  await startTestServer({ databaseUrl: api.config.databaseUrl });
+
+  const feedText = await waitUntil(async () => {
+    const response = await api.app.inject('/content');
+    return response.json().specialHours.length > 0 && response.body;
+  });
+  expect(feedText).toMatch(/"startDate":"\d{4}-07-14"/);
+});
+
+it('names the field that has a newer edit', async () => {
+  await storeTown(api.database, { privacyPolicy: 'Second version' });
+
+  const response = await saveFields('/town/legal-texts', LEGAL_TEXTS, {
+    privacyPolicy: 'First version',
+  });
+
+  expect(response.json()).toMatchObject({ error: 'Conflict', field: 'privacyPolicy' });
 });
 
 it('links only the legal pages that have a text', async () => {
   await storeTown(api.database);
 
-  await api.sendRequest('PUT', '/town/legal-texts', LEGAL_TEXTS);
+  await saveFields('/town/legal-texts', LEGAL_TEXTS);
 
   expect(await getFeedTown()).toMatchObject({
     privacyPolicyUrl: 'http://guide.example/privacy',
@@ -73,6 +108,13 @@ describe('an uploaded extract', () => {
     expect((await runImportOnOtherInstance()).message).toContain('"town.osm" cannot be read');
   });
 
+  it('fails when its process ends with an unexpected error', async () => {
+    await api.runSql('alter table places add check (false)');
+    await api.uploadFile(UPLOAD_PATH, buildExtractXml());
+
+    expect((await runImportOnOtherInstance()).message).toContain('could not complete the import');
+  });
+
   it('is not kept after its import', async () => {
     await api.uploadFile(UPLOAD_PATH, 'not an extract');
     await runImportOnOtherInstance();
@@ -89,7 +131,7 @@ describe('an uploaded extract', () => {
   it('blocks a change of the basics that its import would overwrite', async () => {
     await api.uploadFile(UPLOAD_PATH, buildExtractXml());
 
-    expect((await api.sendRequest('PUT', '/town', BASICS)).statusCode).toBe(409);
+    expect((await saveFields('/town', BASICS)).statusCode).toBe(409);
   });
 
   it('is reported as interrupted without a heartbeat', async () => {
