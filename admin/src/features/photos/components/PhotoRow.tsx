@@ -1,5 +1,6 @@
+import type { DraggableProvided } from '@hello-pangea/dnd';
 import type { EditablePhoto } from '@lookabout/domain';
-import { Group, Image, Stack, Text } from '@mantine/core';
+import { Box, Group, Image, Stack, Text } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp, mdiDeleteOutline } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -8,14 +9,22 @@ import { confirmDeletion } from '@/services/confirm-deletion';
 import { deletePhoto } from '../services/photos.api';
 import { PhotoTextFields } from './PhotoTextFields';
 
-interface PhotoRowProps {
+interface PhotoRowProps extends DraggableProvided {
   photo: EditablePhoto;
   index: number;
   isLast: boolean;
   onMove: (newIndex: number) => void;
 }
 
-export function PhotoRow({ photo, index, isLast, onMove }: PhotoRowProps): ReactElement {
+export function PhotoRow({
+  photo,
+  index,
+  isLast,
+  onMove,
+  innerRef,
+  draggableProps,
+  dragHandleProps,
+}: PhotoRowProps): ReactElement {
   const photoName = `photo ${index + 1}`;
   const deletion = useMutation({ mutationFn: () => deletePhoto(photo.id) });
   const requestDeletion = (): void =>
@@ -27,15 +36,24 @@ export function PhotoRow({ photo, index, isLast, onMove }: PhotoRowProps): React
     });
 
   return (
-    <Stack component="li" gap="sm" py="lg">
+    <Stack
+      component="li"
+      gap="sm"
+      py="lg"
+      bg="var(--color-surface)"
+      ref={innerRef}
+      {...draggableProps}
+    >
       <Group gap={0} wrap="nowrap">
-        <Image
-          src={photo.thumbnailUrl}
-          alt={photo.caption ?? photoName}
-          w={96}
-          h={96}
-          radius="sm"
-        />
+        <Box flex="none" aria-label={`Drag ${photoName}`} {...dragHandleProps}>
+          <Image
+            src={photo.thumbnailUrl}
+            alt={photo.caption ?? photoName}
+            w={96}
+            h={96}
+            radius="sm"
+          />
+        </Box>
         <Text fw={700} flex={1} pl="md">
           {index === 0 ? 'Cover' : `Photo ${index + 1}`}
         </Text>
