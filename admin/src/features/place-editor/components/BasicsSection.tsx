@@ -3,7 +3,7 @@ import { Checkbox, NativeSelect, TagsInput, Textarea, TextInput } from '@mantine
 import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/FieldGrid';
 import { Section } from '@/components/Section';
-import { CategorySelect } from '@/features/categories';
+import { CategorySelect, useCategories } from '@/features/categories';
 import { WHEELCHAIR_LABELS } from '../constants';
 import type { PlaceFormProps } from '../types';
 
@@ -12,7 +12,13 @@ const WHEELCHAIR_OPTIONS = [
   ...Object.entries(WHEELCHAIR_LABELS).map(([value, label]) => ({ value, label })),
 ];
 
-export function BasicsSection({ form }: PlaceFormProps): ReactElement {
+export function BasicsSection({ form, isNew }: PlaceFormProps & { isNew: boolean }): ReactElement {
+  const categoriesById = useCategories().data;
+  const selectCategory = (categoryId: string | null): void => {
+    form.setFieldValue('categoryId', categoryId);
+    const category = categoriesById?.get(categoryId ?? '');
+    if (isNew && category) form.setFieldValue('isBusiness', category.isBusiness);
+  };
   const setWheelchairAccess = (value: string): void =>
     form.setFieldValue('wheelchair', value ? wheelchairAccessSchema.parse(value) : null);
   // The error of a single keyword has a path such as "keywords.2".
@@ -30,6 +36,7 @@ export function BasicsSection({ form }: PlaceFormProps): ReactElement {
           label="Category"
           placeholder="Choose or type"
           {...form.getInputProps('categoryId')}
+          onChange={selectCategory}
         />
       </FieldGrid>
       <Textarea

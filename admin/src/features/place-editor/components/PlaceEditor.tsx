@@ -25,7 +25,7 @@ export function PlaceEditor({ place }: { place: EditablePlace | null }): ReactEl
         <EditorHeader place={place} />
         <Columns>
           <Stack gap="xl">
-            <BasicsSection form={form} />
+            <BasicsSection form={form} isNew={!place} />
             <WeeklyHoursSection form={form} hasGeneratedHours={place?.hasGeneratedHours ?? false} />
             <SpecialHoursSection form={form} />
             <ContactSection form={form} />
