@@ -5,6 +5,7 @@ import { Link } from 'react-router';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { PlaceBrowser } from '@/features/places';
+import { MissingTownBanner } from '@/features/town';
 
 export function PlacesScreen(): ReactElement {
   const addButton = (
@@ -14,6 +15,7 @@ export function PlacesScreen(): ReactElement {
   );
   return (
     <Screen title="Places" actions={addButton}>
+      <MissingTownBanner />
       <PlaceBrowser />
     </Screen>
   );

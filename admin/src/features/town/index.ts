@@ -1,6 +1,7 @@
 export { LegalTextsForm } from './components/LegalTextsForm';
 export { MapImportPanel } from './components/MapImportPanel';
 export { MapImportReport } from './components/MapImportReport';
+export { MissingTownBanner } from './components/MissingTownBanner';
 export { OperatorForm } from './components/OperatorForm';
 export { TownBasicsForm } from './components/TownBasicsForm';
 export { TownMap } from './components/TownMap';

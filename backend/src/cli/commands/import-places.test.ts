@@ -28,6 +28,10 @@ describe('import-places', () => {
     });
   });
 
+  it('says that the web guide needs a town', async () => {
+    expect((await runImport('name,lat,lon\nMill,49.41,8.71')).stderr).toContain('no town yet');
+  });
+
   it('stores nothing with --dry-run', async () => {
     expect(await runImport('name,lat,lon\nMill,49.41,8.71', '--dry-run')).toMatchObject({
       exitCode: 0,

@@ -18,9 +18,13 @@ import {
   type PlaceImportResult,
 } from '../../services/place-import';
 import { flattenSchedules } from '../../services/place-records';
+import { findTown } from '../../services/town-settings';
 import { assertFileSize } from '../../spreadsheets/limits';
 import { resolveCallerPath } from '../caller-path';
 import { withDatabase } from '../with-database';
+
+const NO_TOWN_NOTICE =
+  'There is no town yet, so the web guide shows no places. Name it at /admin, or run import-osm.';
 
 interface CommandOptions {
   dryRun?: boolean;
@@ -104,6 +108,7 @@ async function runImport(filePath: string, options: CommandOptions): Promise<voi
     });
     console.log(options.json ? await formatJson(database, result) : formatReport(result.report));
     if (options.dryRun && !options.json) console.log('Dry run: nothing was stored.');
+    if (!options.dryRun && !(await findTown(database))) console.error(NO_TOWN_NOTICE);
     if (result.report.errors.length > 0) process.exitCode = 1;
   });
 }
