@@ -55,7 +55,7 @@ export function ExtractUploadForm({
           <Anchor href={EXTRACT_SERVICE_URL} target="_blank" underline="always" inherit>
             extract.bbbike.org
           </Anchor>
-          : draw a box around your town and choose the format PBF.
+          : select your town’s area and the format PBF. It mails you when the file is ready.
         </Text>
         <FileDropzone
           icon={file ? mdiFileCheckOutline : mdiMapPlus}
@@ -67,7 +67,7 @@ export function ExtractUploadForm({
         />
         <TextInput
           label="Area (optional)"
-          description="West, south, east and north in degrees. Leave it empty to take the whole file."
+          description="West, south, east and north in degrees. Leave it empty for all the built-up area in the file."
           {...form.getInputProps('bounds')}
         />
         {status.isSaving && <ProgressBar label="Uploading" fraction={uploadedFraction} />}
