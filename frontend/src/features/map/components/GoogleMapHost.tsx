@@ -3,7 +3,7 @@ import type { GoogleMapProps, MapComponent } from '@/adapters/map';
 import { useTileUrlTemplate } from '@/features/sync';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsScreenActive } from '@/hooks/use-is-screen-active';
-import { useGoogleMapState } from '../store';
+import { recordGoogleMapTimeout, useGoogleMapState } from '../store';
 
 const READINESS_TIMEOUT_MS = 10_000;
 
@@ -22,10 +22,7 @@ export function GoogleMapHost({
 
   useEffect(() => {
     if (!isPending || !isScreenActive) return;
-    const timer = setTimeout(
-      () => useGoogleMapState.setState({ hasTimedOut: true }),
-      READINESS_TIMEOUT_MS,
-    );
+    const timer = setTimeout(recordGoogleMapTimeout, READINESS_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isPending, isScreenActive]);
 

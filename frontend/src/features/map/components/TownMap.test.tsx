@@ -92,6 +92,15 @@ describe('online', () => {
     expect(getTileUris()).toContainEqual(matchLocalTile(CENTER_TILE_PATH));
   });
 
+  it("tries Google's map again when the connection changes after a timeout", async () => {
+    const { network } = await launchMap();
+    await advanceTimers(READINESS_TIMEOUT_MS);
+
+    await network.setConnection('mobile');
+
+    expect(queryGoogleMap()).toBeVisible();
+  });
+
   it("unmounts Google's map when the screen loses focus before it is ready", async () => {
     await launchMap();
 
