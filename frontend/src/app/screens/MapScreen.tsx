@@ -33,7 +33,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
         selectionControl={selectionControl}
         onChangeHeight={setHeaderHeight}
       />
-      {selection && isFocused && (
+      {isFocused && (
         <SelectionSheet
           selection={selection}
           onChangeHeight={setSheetHeight}

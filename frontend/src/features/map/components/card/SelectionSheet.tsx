@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Touchable } from '@/components/Touchable';
 import { MOTION_DURATION_MS, SCREEN_MARGIN, SHAPE, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/create-styles-hook';
+import { useRetainedValue } from '../../hooks/use-retained-value';
 import type { MapSelection } from '../../types';
 import { DroppedPinCard } from './DroppedPinCard';
 import { PlaceCard } from './PlaceCard';
@@ -17,19 +18,28 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const DRAG_THRESHOLDS: [number, number] = [-SPACING.sm, SPACING.sm];
 
 interface SelectionSheetProps {
-  selection: MapSelection;
+  /** Null closes the sheet. */
+  selection: MapSelection | null;
   onChangeHeight: (height: number) => void;
   onClose: () => void;
 }
 
 export function SelectionSheet({
-  selection: { place, coordinate },
+  selection,
   onChangeHeight,
   onClose,
-}: SelectionSheetProps): ReactElement {
+}: SelectionSheetProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
   const sheetIndex = useSharedValue(CLOSED_INDEX);
+  const sheetRef = useRef<BottomSheet>(null);
+  const shownSelection = useRetainedValue(selection, MOTION_DURATION_MS);
+  const hasSelection = selection !== null;
+
+  useEffect(() => {
+    if (hasSelection) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [hasSelection]);
 
   // The library calls its `onClose` only after an animation, and not for a drag all the way down.
   useAnimatedReaction(
@@ -39,9 +49,12 @@ export function SelectionSheet({
     },
   );
 
+  if (!shownSelection) return null;
+  const { place, coordinate } = shownSelection;
   // The library's own parts have English labels, and hide the buttons from VoiceOver.
   return (
     <BottomSheet
+      ref={sheetRef}
       accessible={false}
       accessibilityLabel={null}
       accessibilityRole={null}
@@ -55,6 +68,7 @@ export function SelectionSheet({
     >
       <BottomSheetView>
         <View
+          aria-hidden={!hasSelection}
           onLayout={({ nativeEvent }) => onChangeHeight(nativeEvent.layout.height)}
           onAccessibilityEscape={onClose}
           style={styles.sheet}
