@@ -69,7 +69,8 @@ describe('clusterPoints', () => {
 
 describe('getClusterLevel', () => {
   it.each([
-    [16.7, 16],
+    [16.3, 16],
+    [16.7, 16.5],
     [15.9999, 16],
   ])('maps zoom %d to level %d', (zoom, expectedLevel) => {
     expect(getClusterLevel(zoom)).toBe(expectedLevel);

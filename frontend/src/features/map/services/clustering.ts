@@ -9,6 +9,7 @@ export const MARKER_SPACING = 54;
 export const MAX_MARKER_COUNT = 150;
 /** Markers this far outside the viewport are ready before a pan reveals them. */
 const VIEWPORT_MARGIN = 96;
+const LEVEL_STEP = 0.5;
 /** Google reports a whole zoom level with a rounding error. */
 const ZOOM_TOLERANCE = 0.05;
 /** A split spreads the places this much further than it must, so that fewer presses reach them. */
@@ -35,9 +36,9 @@ export function projectPlaces(places: CatalogPlace[]): PlacePoint[] {
   });
 }
 
-/** Clusters change only at whole zoom levels. */
+/** Clusters change only at multiples of `LEVEL_STEP`. */
 export function getClusterLevel(zoom: number): number {
-  return Math.floor(zoom + ZOOM_TOLERANCE);
+  return Math.floor((zoom + ZOOM_TOLERANCE) / LEVEL_STEP) * LEVEL_STEP;
 }
 
 /**
@@ -48,7 +49,7 @@ export function clusterPoints(points: PlacePoint[], level: number): Cluster[] {
   // A cell is as wide as the spacing, so it holds at most one cluster.
   const cellSize = MARKER_SPACING / computeWorldSize(level);
   const columnCount = Math.ceil(1 / cellSize);
-  const neighbourOffsets = [-columnCount, 0, columnCount].flatMap((row) => [row - 1, row, row + 1]);
+  const neighbourOffsets = [0, -columnCount, columnCount].flatMap((row) => [row, row - 1, row + 1]);
   const clustersByCell = new Map<number, Cluster>();
 
   for (const point of points) {
@@ -57,11 +58,14 @@ export function clusterPoints(points: PlacePoint[], level: number): Cluster[] {
     let nearestDistance = cellSize;
     for (const offset of neighbourOffsets) {
       const cluster = clustersByCell.get(cell + offset);
-      const distance = cluster ? computeChebyshevDistance(cluster, point) : Infinity;
+      if (!cluster) continue;
+      const distance = computeChebyshevDistance(cluster, point);
       if (distance <= nearestDistance) {
         nearestCluster = cluster;
         nearestDistance = distance;
       }
+      // Clusters are a cell apart, so none can be nearer than this one.
+      if (distance < cellSize / 2) break;
     }
     if (nearestCluster) nearestCluster.places.push(point.place);
     else clustersByCell.set(cell, { x: point.x, y: point.y, places: [point.place] });
