@@ -22,14 +22,23 @@ export interface MapSize {
   height: number;
 }
 
+/** A box below a marker, at least as wide as its text. A press on it is a press on the marker. */
+export interface MarkerCaption extends MapSize {
+  /** Distance from the marker's centre down to the box. */
+  offsetY: number;
+  content: ReactElement;
+}
+
 export interface MapMarker {
-  /** Must change with the look of `content`, which the Google map draws only once. */
   id: string;
+  /** Must change with the look of `content` and `caption`, which the Google map draws only once. */
+  contentKey?: string;
   coordinate: Coordinate;
   /** Edge length of the square, centred on `coordinate`, that holds `content` and takes presses. */
   size: number;
   zIndex: number;
   content: ReactElement;
+  caption?: MarkerCaption;
   /** Omitted for a decorative marker. */
   label?: string;
   onPress?: () => void;

@@ -1,42 +1,18 @@
-import { offsetCoordinate } from '@lookabout/domain';
-import { buildNearbyPlace, buildOpeningHours, TOWN_CENTER } from '@lookabout/domain/test';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { flushPendingWork, openTab, renderApp } from '../../../test/render-app';
+import { flushPendingWork, openTab } from '../../../test/render-app';
+import {
+  buildCafeRow,
+  DISTANT_PHARMACY,
+  MUSEUM,
+  queryButton,
+  queryCard,
+  renderMap,
+  waitForCamera,
+} from '../../../test/render-map';
 import { enterText, pressControl } from '../../../test/screen-actions';
 
-const MUSEUM = buildNearbyPlace('Town Museum', { distanceM: 450 });
-const CAFE = buildNearbyPlace('Corner Café', { categoryId: 'cafe', bearingDeg: 180 });
-const DISTANT_PHARMACY = buildNearbyPlace('Hill Pharmacy', {
-  categoryId: 'pharmacy',
-  distanceM: 3000,
-});
-const FAR_POSITION = offsetCoordinate(TOWN_CENTER, 0, 80_000);
 const SEARCH_LABEL = 'Search Testford';
-
-function renderMap(options = {}, places = [MUSEUM, CAFE, DISTANT_PHARMACY]) {
-  const openingHours = places.map(({ id }) => buildOpeningHours({ placeId: id }));
-  return renderApp({ content: { places, openingHours }, ...options });
-}
-
-function buildCafeRow(spacingM: number) {
-  return [0, 1, 2, 3].map((index) =>
-    buildNearbyPlace(`Café ${index}`, { categoryId: 'cafe', distanceM: index * spacingM }),
-  );
-}
-
-/** Covers the search's debounce, the camera's animation and its report. */
-async function waitForCamera() {
-  for (let step = 0; step < 4; step++) await flushPendingWork();
-}
-
-function queryButton(name: string | RegExp) {
-  return screen.queryByRole('button', { name });
-}
-
-function queryCard() {
-  return screen.queryByHintText('Opens the details');
-}
 
 describe('card', () => {
   it('shows name, category, distance and open state of a pressed pin', async () => {
@@ -92,6 +68,15 @@ describe('card', () => {
     expect(queryCard()).toBeNull();
   });
 
+  it('keeps its content while it closes', async () => {
+    await renderMap();
+    await pressControl('Town Museum');
+
+    fireEvent.press(screen.getByTestId('base-map'));
+
+    expect(screen.getByText('Directions', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('closes on the back button', async () => {
     const app = await renderMap();
     await pressControl('Town Museum');
@@ -111,43 +96,6 @@ describe('card', () => {
     await openTab('Map');
 
     expect(queryCard()).toBeNull();
-  });
-});
-
-describe('clusters', () => {
-  it('splits a pressed cluster', async () => {
-    await renderMap({}, buildCafeRow(25));
-
-    await pressControl('Group of 4 places');
-    await waitForCamera();
-
-    expect(screen.getAllByRole('button', { name: /^Café/ })).toHaveLength(2);
-  });
-
-  it('offers a list of the places at one coordinate', async () => {
-    await renderMap({}, buildCafeRow(0));
-
-    await pressControl('Group of 4 places');
-    await pressControl(/Café 2/);
-
-    expect(queryCard()).toHaveTextContent(/Café 2/);
-  });
-
-  it('shows the selected place in place of its cluster', async () => {
-    await renderMap({}, buildCafeRow(0));
-
-    await pressControl('Group of 4 places');
-    await pressControl(/Café 2/);
-
-    expect(queryButton('Café 2 and 3 more places')).toBeVisible();
-  });
-
-  it('keeps the pin of a prominent sight', async () => {
-    await renderMap({}, [...buildCafeRow(10), buildNearbyPlace('Town Museum', { distanceM: 40 })]);
-
-    await pressControl('Town Museum and 4 more places');
-
-    expect(queryCard()).toHaveTextContent(/Town Museum/);
   });
 });
 
@@ -235,84 +183,6 @@ describe('filter', () => {
     await waitForCamera();
 
     expect(queryButton('Hill Pharmacy')).toBeVisible();
-  });
-});
-
-describe('location', () => {
-  it("shows the user's dot", async () => {
-    await renderMap();
-
-    expect(screen.getByLabelText('Your position')).toBeVisible();
-  });
-
-  it.each([
-    [{ locationPermission: 'undetermined' }, /^Use your location/],
-    [{ locationPermission: 'denied' }, /^Turn on location/],
-    [{ hasLocationServices: false }, /^Turn on location/],
-    [{ position: null }, /^Finding your position/],
-  ])('shows a banner and no dot with %j', async (options, expectedText) => {
-    await renderMap(options);
-
-    expect(screen.getByText(expectedText)).toBeVisible();
-    expect(screen.queryByLabelText('Your position')).toBeNull();
-  });
-
-  it('labels an inaccurate position', async () => {
-    await renderMap({ position: { ...TOWN_CENTER, accuracyM: 150 } });
-
-    expect(screen.getByText('position approximate')).toBeVisible();
-  });
-
-  it('asks for the permission on the locate button', async () => {
-    await renderMap({ locationPermission: 'undetermined' });
-
-    await pressControl('Show my position');
-
-    expect(await screen.findByLabelText('Your position')).toBeVisible();
-  });
-
-  it('moves to the first fix', async () => {
-    const app = await renderMap({ position: null });
-
-    await app.location.setPosition(DISTANT_PHARMACY);
-    await waitForCamera();
-
-    expect(queryButton('Hill Pharmacy')).toBeVisible();
-  });
-
-  it('does not follow later fixes', async () => {
-    const app = await renderMap();
-
-    await app.location.setPosition(DISTANT_PHARMACY);
-    await waitForCamera();
-
-    expect(queryButton('Hill Pharmacy')).toBeNull();
-  });
-
-  it('moves to the user on the locate button', async () => {
-    const app = await renderMap();
-    await app.location.setPosition(DISTANT_PHARMACY);
-
-    await pressControl('Show my position');
-    await waitForCamera();
-
-    expect(queryButton('Hill Pharmacy')).toBeVisible();
-  });
-
-  it('opens on the town for a user far from it', async () => {
-    await renderMap({ position: FAR_POSITION });
-
-    await waitForCamera();
-
-    expect(queryButton('Town Museum')).toBeVisible();
-  });
-
-  it('tells a user far from town why the locate button shows the town', async () => {
-    await renderMap({ position: FAR_POSITION });
-
-    await pressControl('Show my position');
-
-    expect(screen.getByText('You are 80.0 km away, so the map shows the town.')).toBeVisible();
   });
 });
 

@@ -82,6 +82,12 @@ describe('base map', () => {
     });
   });
 
+  it("follows the app's theme, not the system's", () => {
+    renderMap({ theme: THEMES.dark });
+
+    expect(getElement(MapView).props.userInterfaceStyle).toBe('dark');
+  });
+
   it("hides Google's own places", () => {
     renderMap();
 
@@ -153,14 +159,25 @@ describe('markers', () => {
     expect(getElement(Marker).props.tracksViewChanges).toBe(false);
   });
 
-  it('are drawn again in another theme', async () => {
+  it.each([
+    ['theme', { theme: THEMES.light }],
+    ['contentKey', { markers: [{ ...MARKER, contentKey: 'selected' }] }],
+  ])('are drawn again for another %s', async (_name, changes) => {
     const props = renderMap({ markers: [MARKER] });
     fireEvent(screen.getByText('pin'), 'layout');
     await advanceFrames();
 
-    screen.rerender(<GoogleMap {...props} theme={THEMES.light} />);
+    screen.rerender(<GoogleMap {...props} {...changes} />);
 
     expect(getElement(Marker).props.tracksViewChanges).toBe(true);
+  });
+
+  it('keep their square centred on the coordinate above a caption', () => {
+    const caption = { width: 90, height: 28, offsetY: 20, content: <Text>name</Text> };
+
+    renderMap({ markers: [{ ...MARKER, caption }] });
+
+    expect(getElement(Marker).props.anchor).toEqual({ x: 0.5, y: 1 / 3 });
   });
 
   it('report a press', () => {

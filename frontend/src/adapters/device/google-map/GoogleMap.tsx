@@ -57,6 +57,7 @@ export function GoogleMap({
       // iOS reports readiness only once it renders a base map, so there the tiles cover Google's.
       mapType={tileUrlTemplate !== null && Platform.OS === 'android' ? 'none' : 'standard'}
       customMapStyle={buildMapStyle(MAP_COLORS[theme.name])}
+      userInterfaceStyle={theme.name}
       mapPadding={{ top: topPadding, bottom: bottomPadding, left: 0, right: 0 }}
       paddingAdjustmentBehavior="never"
       rotateEnabled={false}
@@ -95,7 +96,7 @@ export function GoogleMap({
         <GoogleHeadingCone {...headingCone} zoom={camera.zoom} color={theme.colors.primary} />
       )}
       {markers.map((marker) => (
-        <GoogleMarker key={`${theme.name}/${marker.id}`} marker={marker} />
+        <GoogleMarker key={[theme.name, marker.id, marker.contentKey].join('/')} marker={marker} />
       ))}
     </MapView>
   );

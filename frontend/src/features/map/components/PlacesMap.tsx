@@ -3,13 +3,15 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useAdapters } from '@/contexts/adapters-context';
 import { useCompassHeading } from '@/features/camera';
 import type { CatalogPlace } from '@/features/places';
+import { ZOOMS } from '../constants';
 import { useClusterMarkers } from '../hooks/use-cluster-markers';
 import { useHomeView } from '../hooks/use-home-view';
 import { useMapProvider } from '../hooks/use-map-provider';
 import type { MapSelectionControl } from '../hooks/use-map-selection';
 import { useMatchesInView } from '../hooks/use-matches-in-view';
-import { buildDroppedPinMarker, isShownAsPin } from '../services/build-markers';
+import { buildDroppedPinMarker } from '../services/build-markers';
 import { findSplitZoom, type Cluster } from '../services/clustering';
+import { isShownAsPin } from '../services/place-ranking';
 import type { MapPadding, MapViewport, TownMapHandle } from '../types';
 import { PlacePicker } from './PlacePicker';
 import { TownMap } from './TownMap';
@@ -40,22 +42,27 @@ export function PlacesMap({
   const [listedCluster, setListedCluster] = useState<Cluster | null>(null);
   const { initialCamera, locateUser } = useHomeView(mapRef);
   const selectedPlace = selection?.place;
+  const isOverview = viewport !== null && viewport.zoom < ZOOMS.street;
 
   useMatchesInView(mapRef, { places, query, hasSelection: selection !== null, viewport, padding });
   useEffect(() => {
     if (selection) mapRef.current?.moveTo(selection.coordinate, selection.zoom);
   }, [selection]);
 
+  // The first press on a pin opens its card and keeps the surroundings in view. The second splits it.
   const openCluster = useCallback(
     (cluster: Cluster) => {
       system.playHaptic();
+      const [place] = cluster.places;
       const splitZoom = findSplitZoom(cluster, maxZoom);
-      if (cluster.places.length === 1) selectPlace(cluster.places[0]);
+      const cardZoom = isOverview ? Math.min(splitZoom ?? maxZoom, ZOOMS.street) : undefined;
+      if (cluster.places.length === 1) selectPlace(place);
+      else if (place !== selectedPlace && isShownAsPin(cluster)) selectPlace(place, cardZoom);
       else if (splitZoom === null) setListedCluster(cluster);
-      else if (isShownAsPin(cluster, selectedPlace)) selectPlace(cluster.places[0], splitZoom);
+      else if (place === selectedPlace) selectPlace(place, splitZoom);
       else mapRef.current?.moveTo(getBoundsCenter(computeBounds(cluster.places)), splitZoom);
     },
-    [system, maxZoom, selectedPlace, selectPlace],
+    [system, maxZoom, isOverview, selectedPlace, selectPlace],
   );
   const dropPin = useCallback(
     (coordinate: Coordinate) => {

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { MapMarker } from '@/adapters/map';
 import type { CatalogPlace } from '@/features/places';
 import { ZOOMS } from '../constants';
-import { buildClusterMarker } from '../services/build-markers';
+import { addCaption, buildClusterMarker } from '../services/build-markers';
+import { selectCaptionedClusters } from '../services/captions';
 import {
   clusterPoints,
   getClusterLevel,
@@ -48,5 +49,14 @@ export function useClusterMarkers(
       })),
     [selectedPlace, t, onPressCluster],
   );
-  return viewport ? selectVisibleClusters(clusters, viewport).map(getMarker) : [];
+  const getCaptionedMarker = useMemo(
+    () => memoizeFactory((cluster) => addCaption(getMarker(cluster), cluster.places[0].title)),
+    [getMarker],
+  );
+
+  const visibleClusters = viewport ? selectVisibleClusters(clusters, viewport) : [];
+  const captionedClusters = selectCaptionedClusters(visibleClusters, level, selectedPlace);
+  return visibleClusters.map((cluster) =>
+    captionedClusters.has(cluster) ? getCaptionedMarker(cluster) : getMarker(cluster),
+  );
 }

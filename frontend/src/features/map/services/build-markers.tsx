@@ -3,16 +3,16 @@ import type { TFunction } from 'i18next';
 import type { MapMarker } from '@/adapters/map';
 import type { CatalogPlace } from '@/features/places';
 import { ClusterBubble } from '../components/markers/ClusterBubble';
+import { PinCaption } from '../components/markers/PinCaption';
 import { PlacePin } from '../components/markers/PlacePin';
 import { DROPPED_PIN_LOOK, MARKER_Z_INDEXES } from '../constants';
+import { CAPTION_OFFSET, estimateCaptionSize, splitCaptionLines } from './captions';
 import type { Cluster } from './clustering';
-import { isProminent } from './place-ranking';
+import { isShownAsPin } from './place-ranking';
 
 /** The sizes leave room for a pin's shadow and badge. */
 const IDLE_LAYOUT = { size: 48, zIndex: MARKER_Z_INDEXES.place };
 const SELECTED_LAYOUT = { size: 60, zIndex: MARKER_Z_INDEXES.selection };
-/** Fewer places than this are better described by a category's icon than by their count. */
-const MIN_BUBBLE_COUNT = 4;
 
 export function buildPlaceMarker(
   place: CatalogPlace,
@@ -21,16 +21,25 @@ export function buildPlaceMarker(
   const { id, category, title } = place;
   return {
     ...(isSelected ? SELECTED_LAYOUT : IDLE_LAYOUT),
-    id: ['place', id, category.icon, category.color, isSelected, otherPlaceCount].join('/'),
+    id,
+    contentKey: [category.icon, category.color, isSelected, otherPlaceCount].join('/'),
     coordinate: place,
     content: <PlacePin look={category} isSelected={isSelected} otherPlaceCount={otherPlaceCount} />,
     label: title,
   };
 }
 
-/** Whether `cluster` appears as the pin of its first place, and not as a count. */
-export function isShownAsPin({ places }: Cluster, selectedPlace?: CatalogPlace): boolean {
-  return places.length < MIN_BUBBLE_COUNT || places[0] === selectedPlace || isProminent(places[0]);
+export function addCaption(marker: MapMarker, title: string): MapMarker {
+  const lines = splitCaptionLines(title);
+  return {
+    ...marker,
+    contentKey: `${marker.contentKey}/${title}`,
+    caption: {
+      ...estimateCaptionSize(lines),
+      offsetY: CAPTION_OFFSET,
+      content: <PinCaption lines={lines} />,
+    },
+  };
 }
 
 export function buildClusterMarker(
@@ -43,7 +52,8 @@ export function buildClusterMarker(
   if (!isShownAsPin(cluster, selectedPlace)) {
     return {
       ...IDLE_LAYOUT,
-      id: `cluster/${place.id}/${placeCount}`,
+      id: place.id,
+      contentKey: `bubble/${placeCount}`,
       coordinate: place,
       content: <ClusterBubble placeCount={placeCount} />,
       label: t('map.cluster', { placeCount }),

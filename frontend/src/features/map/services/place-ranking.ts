@@ -6,10 +6,13 @@ import {
   type SearchEntry,
 } from '@lookabout/domain';
 import type { CatalogPlace } from '@/features/places';
+import type { Cluster } from './clustering';
 
 const SIGHTS_CATEGORY_ID = 'sights';
 /** These stand out also in a guide without photos. */
 const MAIN_SIGHT_CATEGORY_IDS = new Set(['castle', 'church', 'landmark', 'museum']);
+/** Fewer places than this are better described by a category's icon than by their count. */
+const MIN_BUBBLE_COUNT = 4;
 
 /** Zero for an ordinary place. A photo counts twice as much as the category. */
 function getProminence({ category, images }: CatalogPlace): number {
@@ -22,14 +25,18 @@ export function isProminent(place: CatalogPlace): boolean {
   return getProminence(place) > 0;
 }
 
+/** Whether `cluster` appears as the pin of its first place, and not as a count. */
+export function isShownAsPin({ places }: Cluster, selectedPlace?: CatalogPlace): boolean {
+  return places.length < MIN_BUBBLE_COUNT || places[0] === selectedPlace || isProminent(places[0]);
+}
+
 /** The order in which places claim a marker: `selectedPlace`, the prominent ones, the rest. */
 export function rankPlaces(places: CatalogPlace[], selectedPlace?: CatalogPlace): CatalogPlace[] {
   const otherPlaces = places.filter((place) => place !== selectedPlace);
-  return [
-    ...(selectedPlace ? [selectedPlace] : []),
-    ...otherPlaces.filter(isProminent).sort((a, b) => getProminence(b) - getProminence(a)),
-    ...otherPlaces.filter((place) => !isProminent(place)),
-  ];
+  const rankedPlaces = [...groupBy(otherPlaces, getProminence)]
+    .sort(([prominenceA], [prominenceB]) => prominenceB - prominenceA)
+    .flatMap(([, group]) => group);
+  return selectedPlace ? [selectedPlace, ...rankedPlaces] : rankedPlaces;
 }
 
 export function sortByDistance(places: CatalogPlace[], origin: Coordinate): CatalogPlace[] {

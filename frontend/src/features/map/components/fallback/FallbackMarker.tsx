@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { MapMarker } from '@/adapters/map';
 import { Touchable } from '@/components/Touchable';
@@ -8,7 +8,7 @@ import { AnchoredView } from './AnchoredView';
 
 export const FallbackMarker = memo(function FallbackMarker({
   camera,
-  marker: { coordinate, size, zIndex, content, label, onPress },
+  marker: { coordinate, size, zIndex, content, caption, label, onPress },
 }: {
   camera: SharedValue<MercatorCamera>;
   marker: MapMarker;
@@ -29,10 +29,22 @@ export const FallbackMarker = memo(function FallbackMarker({
           {content}
         </View>
       )}
+      {caption && (
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onPress}
+          style={[styles.caption, { top: size / 2 + caption.offsetY, width: caption.width }]}
+        >
+          {caption.content}
+        </Pressable>
+      )}
     </AnchoredView>
   );
 });
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  caption: { position: 'absolute', alignSelf: 'center' },
 });
