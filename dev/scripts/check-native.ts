@@ -4,6 +4,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 import { OUTPUT_DIRECTORY } from '../paths';
+import { assertReleaseSources } from './bundle-sources';
 import { runExpo } from './expo-cli';
 
 const EXPORT_DIRECTORY = join(OUTPUT_DIRECTORY, 'native');
@@ -16,10 +17,6 @@ const BUILD_ENVIRONMENT = {
 };
 /** React Native ships no Hermes compiler for Linux on Arm. */
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
-
-/** Source paths start at the repository's root. */
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|\w+\/test)\/|\.test\.tsx?$/;
-const ENTRY_SOURCE = '/frontend/index.tsx';
 
 const EXPECTED_IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
@@ -77,13 +74,7 @@ async function checkBundle(platform: 'ios' | 'android'): Promise<void> {
   const sourceMapJson = await readFile(join(bundleDirectory, sourceMapName), 'utf8');
   const { sources } = JSON.parse(sourceMapJson) as { sources: string[] };
 
-  assert.ok(sources.includes(ENTRY_SOURCE), `The ${platform} source map lacks ${ENTRY_SOURCE}.`);
-  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
-  assert.deepEqual(
-    developmentSources,
-    [],
-    `The ${platform} bundle contains ${developmentSources.join(', ')}.`,
-  );
+  assertReleaseSources(platform, sources);
   console.log(`${platform} bundle: ${sources.length} modules, none from dev/ or test/`);
 }
 
