@@ -26,7 +26,7 @@
   wheelchair: yes
 
 - amenity: toilets
-  position: 138,292
+  position: 132,316
   opening_hours: Mo-Su 10:00-18:00
   wheelchair: no
 

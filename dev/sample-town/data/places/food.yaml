@@ -19,7 +19,7 @@
 - name: The Copper Kettle
   amenity: cafe
   cuisine: tea
-  address: 3 Castle Street
+  address: 15 Market Square
   opening_hours: Tu-Su 10:00-17:00
   wheelchair: limited
   phone: +44 1632 960163
@@ -119,7 +119,7 @@
 - name: The Salt Cellar
   amenity: restaurant
   cuisine: british
-  address: 3 Church Street
+  address: 7 Church Street
   opening_hours: We-Sa 18:00-22:00; Su 12:00-15:30
   wheelchair: limited
   phone: +44 1632 960212
@@ -165,7 +165,7 @@
 
 - name: Pargeter's Bakery
   shop: bakery
-  address: 5 Market Square
+  address: 19 Market Square
   opening_hours: Mo-Fr 06:00-16:00; Sa 06:00-14:00; PH off
   wheelchair: yes
   phone: +44 1632 960240

@@ -173,7 +173,7 @@
 
 - name: The Castle Gift Shop
   shop: gift
-  address: 11 Castle Street
+  position: 120,328
   opening_hours: Mo-Su 10:00-17:00
   wheelchair: yes
   website: https://castle-gift-shop.example
