@@ -1,9 +1,8 @@
+import { isStorableText } from '@lookabout/domain';
 import type { preValidationHookHandler } from 'fastify';
 import { InvalidInputError } from '../core/errors';
 
 const MAX_NESTING_DEPTH = 20;
-/** PostgreSQL accepts neither NUL nor an unpaired surrogate. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 
 function assertStorable(value: unknown, path: string[]): void {
   if (path.length > MAX_NESTING_DEPTH) {
@@ -12,7 +11,7 @@ function assertStorable(value: unknown, path: string[]): void {
       path[0],
     );
   }
-  if (typeof value === 'string' && UNSTORABLE_CHARACTER_PATTERN.test(value)) {
+  if (typeof value === 'string' && !isStorableText(value)) {
     const field = path.join('.');
     throw new InvalidInputError(`${field}: Contains NUL or an unpaired surrogate`, field);
   }

@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
+import { MINUTE_MS } from '@lookabout/domain';
 import { inArray, lt, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { TooManyAttemptsError } from '../core/errors';
 import { passwordAttempts } from '../models/operator';
 
-const MINUTE_MS = 60_000;
 const WINDOW_MS = 15 * MINUTE_MS;
 const MAX_ATTEMPTS_PER_CLIENT = 10;
 /** Above the limit of a client, so that a single client cannot lock an operator out. */

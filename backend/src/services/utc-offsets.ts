@@ -1,7 +1,6 @@
-import type { UtcOffset } from '@lookabout/domain';
+import { MINUTE_MS, type UtcOffset } from '@lookabout/domain';
 import { IANAZone } from 'luxon';
 
-const MINUTE_MS = 60_000;
 /** No zone changes its offset twice within a week. */
 const SCAN_STEP_MINUTES = 7 * 24 * 60;
 const PAST_YEAR_COUNT = 1;

@@ -1,11 +1,10 @@
-const MS_PER_MINUTE = 60_000;
+import { MINUTE_MS } from '@lookabout/domain';
+
 /** A spreadsheet stores a time of day as a date on its epoch, which is in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 
 function formatDate(date: Date): string {
-  const isoText = new Date(
-    Math.round(date.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE,
-  ).toISOString();
+  const isoText = new Date(Math.round(date.getTime() / MINUTE_MS) * MINUTE_MS).toISOString();
   return date.getUTCFullYear() <= LAST_EPOCH_YEAR ? isoText.slice(11, 16) : isoText.slice(0, 10);
 }
 

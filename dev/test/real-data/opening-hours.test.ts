@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { getOpenState } from '@lookabout/domain';
+import { getOpenState, MINUTE_MS } from '@lookabout/domain';
 import OpeningHours from 'opening_hours';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import {
@@ -11,7 +11,6 @@ import { getSampleDataPath, HAS_SAMPLE_DATA } from '../../sample-data';
 const YEAR_START = new Date('2027-01-15T00:00Z');
 const YEAR_END = new Date('2028-01-15T00:00Z');
 const REGION = 'Baden-Württemberg';
-const MINUTE_MS = 60_000;
 /** Just under a day, so that the samples meet every date and move through all times of day. */
 const SAMPLE_STEP_MS = 1363 * MINUTE_MS;
 

@@ -2,8 +2,10 @@ import type { Category } from '../schemas/content';
 
 type CategoryRow = readonly [id: string, icon: string, en: string, de: string, fr: string];
 
+export const SIGHTS_CATEGORY_ID = 'sights';
+
 const TOP_LEVEL_ROWS = [
-  ['sights', 'castle', 'Sights', 'Sehenswertes', 'À voir'],
+  [SIGHTS_CATEGORY_ID, 'castle', 'Sights', 'Sehenswertes', 'À voir'],
   ['food', 'silverware-fork-knife', 'Food and drink', 'Essen und Trinken', 'Boire et manger'],
   ['retail', 'shopping', 'Retail', 'Einkaufen', 'Commerces'],
   ['facilities', 'information', 'Facilities', 'Einrichtungen', 'Équipements'],

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { TOWN_CENTER } from '../../test/builders';
-import { computeBearingDeg, computeDistanceM, offsetCoordinate } from './distance';
+import { computeBearingDeg, computeDistanceM, offsetCoordinate, sortByDistance } from './distance';
 
 describe('computeDistanceM', () => {
   it('measures one degree of latitude on a sphere of 6,371 km', () => {
@@ -12,6 +12,15 @@ describe('computeDistanceM', () => {
       111_194.93,
       1,
     );
+  });
+});
+
+describe('sortByDistance', () => {
+  it('puts the nearest coordinate first', () => {
+    const far = offsetCoordinate(TOWN_CENTER, 0, 110);
+    const near = offsetCoordinate(TOWN_CENTER, 90, 100);
+
+    expect(sortByDistance([far, near], TOWN_CENTER)).toEqual([near, far]);
   });
 });
 

@@ -15,6 +15,14 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Returns a copy of `items`, nearest to `origin` first. */
+export function sortByDistance<Item extends Coordinate>(items: Item[], origin: Coordinate): Item[] {
+  return items
+    .map((item) => ({ item, distanceM: computeDistanceM(origin, item) }))
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .map(({ item }) => item);
+}
+
 /** Initial great-circle bearing, clockwise from true north, in [0, 360). */
 export function computeBearingDeg(from: Coordinate, to: Coordinate): number {
   const fromLat = from.lat * RADIANS_PER_DEGREE;

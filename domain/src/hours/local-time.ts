@@ -4,8 +4,8 @@ import type { UtcOffset } from '../schemas/content';
 // clock. They sort as strings. Arithmetic treats them as UTC, where every day has 24 hours.
 
 export const DAYS_PER_WEEK = 7;
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
 
 /** `utcOffsets` is in ascending order; its first offset also applies before its `startsAt`. */
 export function toLocalDateTime(timestampMs: number, utcOffsets: UtcOffset[]): string {

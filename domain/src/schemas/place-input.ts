@@ -39,7 +39,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
 }
 
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
-function isStorableText(text: string): boolean {
+export function isStorableText(text: string): boolean {
   return !/[\0\p{Cs}]/u.test(text);
 }
 

@@ -1,6 +1,8 @@
 import type { Place } from '../schemas/content';
 import { normalizeSearchText, splitSearchWords } from './normalize-search-text';
 
+export const MAX_QUERY_LENGTH = 200;
+
 export interface SearchablePlace extends Pick<
   Place,
   'street' | 'postcode' | 'city' | 'categoryId' | 'keywords'

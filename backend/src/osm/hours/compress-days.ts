@@ -1,4 +1,5 @@
 import {
+  DAYS_PER_WEEK,
   formatInterval,
   getWeekday,
   groupBy,
@@ -7,7 +8,6 @@ import {
   type TimeInterval,
 } from '@lookabout/domain';
 
-const DAYS_PER_WEEK = 7;
 const CLOSED = { opens: null, closes: null };
 
 export interface DayHours {

@@ -1,5 +1,7 @@
 import {
   addDays,
+  DAY_MS,
+  DAYS_PER_WEEK,
   getDatePart,
   getTimePart,
   groupBy,
@@ -23,8 +25,6 @@ interface Period {
   end: Date;
 }
 
-const DAY_MS = 86_400_000;
-const DAYS_PER_WEEK = 7;
 const MAX_EXPRESSION_LENGTH = 1000;
 const COMMENT_OR_SOLAR_TIME = /"|sunrise|sunset|dawn|dusk/;
 /** "9:00-5:00" may end in the afternoon; "17:00-3:00" cannot. */

@@ -1,4 +1,8 @@
-import { normalizeSearchText, type BuiltInSubCategoryId } from '@lookabout/domain';
+import {
+  normalizeSearchText,
+  SIGHTS_CATEGORY_ID,
+  type BuiltInSubCategoryId,
+} from '@lookabout/domain';
 import { getPlaceName } from './classify-tags';
 import { isPoint, type PlaceCandidate } from './place-candidates';
 import { createSpatialSearch } from '../spatial-index';
@@ -25,7 +29,7 @@ function getDuplicateDistanceM(candidate: PlaceCandidate): number {
   const isSpread =
     isStop(candidate) ||
     candidate.categoryId === 'parking' ||
-    candidate.parentCategoryId === 'sights';
+    candidate.parentCategoryId === SIGHTS_CATEGORY_ID;
   return isSpread ? SPREAD_DUPLICATE_DISTANCE_M : DUPLICATE_DISTANCE_M;
 }
 
@@ -35,7 +39,7 @@ function isSameKind(a: PlaceCandidate, b: PlaceCandidate): boolean {
   if (a.categoryId === b.categoryId) return true;
   if (a.parentCategoryId !== b.parentCategoryId || a.parentCategoryId === 'infrastructure')
     return false;
-  return a.parentCategoryId === 'sights' || isPoint(a) !== isPoint(b);
+  return a.parentCategoryId === SIGHTS_CATEGORY_ID || isPoint(a) !== isPoint(b);
 }
 
 /** Named before unnamed, then the Wikidata item, the more specific category, the more tags. */
