@@ -79,12 +79,19 @@ describe('hours', () => {
     expect(screen.getByText('Monday · today')).toBeVisible();
   });
 
-  it('lists a coming exception', async () => {
-    const specialHours = [buildSpecialHours({ startDate: '2027-03-26', endDate: '2027-03-29' })];
-    await renderDetail({}, { openingHours: [buildOpeningHours()], specialHours });
+  it.each([
+    ['2027-03-26', '2027-03-29', '26 Mar – 29 Mar'],
+    ['2027-03-29', '2027-03-29', '29 Mar'],
+    ['2026-12-30', '2027-03-29', 'Until 29 Mar'],
+  ])(
+    'on 11 January lists special hours from %s to %s as "%s"',
+    async (startDate, endDate, expectedText) => {
+      const specialHours = [buildSpecialHours({ startDate, endDate })];
+      await renderDetail({}, { openingHours: [buildOpeningHours()], specialHours });
 
-    expect(screen.getByText('26 Mar – 29 Mar')).toBeVisible();
-  });
+      expect(screen.getByText(expectedText)).toBeVisible();
+    },
+  );
 
   it('shows unrepresentable hours as written, with the state unknown', async () => {
     await renderDetail({ hoursText: 'sunrise-sunset' });

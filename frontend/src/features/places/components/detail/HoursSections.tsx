@@ -7,6 +7,7 @@ import {
   type DayHours,
   type HoursException,
 } from '@lookabout/domain';
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -45,23 +46,38 @@ function WeekTable({ days }: { days: DayHours[] }): ReactElement {
   );
 }
 
-function ExceptionTable({ exceptions }: { exceptions: HoursException[] }): ReactElement {
+/** Omits a `startDate` before `today`, which without its year would read as a coming date. */
+function formatDateRange(
+  { startDate, endDate }: HoursException,
+  today: string,
+  t: TFunction,
+): string {
+  const endLabel = formatDayAndMonth(endDate, t);
+  if (startDate === endDate) return endLabel;
+  if (startDate < today) return t('places.hours.untilDate', { date: endLabel });
+  return `${formatDayAndMonth(startDate, t)} – ${endLabel}`;
+}
+
+function ExceptionTable({
+  exceptions,
+  today,
+}: {
+  exceptions: HoursException[];
+  today: string;
+}): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownExceptions = isExpanded ? exceptions : exceptions.slice(0, PREVIEW_EXCEPTION_COUNT);
   return (
     <Card style={styles.table}>
-      {shownExceptions.map(({ startDate, endDate, intervals, note }) => {
-        const dates = startDate === endDate ? [startDate] : [startDate, endDate];
-        return (
-          <HoursRow
-            key={dates.join()}
-            label={dates.map((date) => formatDayAndMonth(date, t)).join(' – ')}
-            intervals={intervals}
-            note={note}
-          />
-        );
-      })}
+      {shownExceptions.map((exception) => (
+        <HoursRow
+          key={`${exception.startDate}/${exception.endDate}`}
+          label={formatDateRange(exception, today, t)}
+          intervals={exception.intervals}
+          note={exception.note}
+        />
+      ))}
       {shownExceptions.length < exceptions.length && (
         <TextButton
           label={t('places.showAll', { total: exceptions.length })}
@@ -96,7 +112,7 @@ export function HoursSections({ place }: { place: CatalogPlace }): ReactElement 
       ) : null}
       {exceptions.length > 0 && (
         <Section title={t('places.hours.exceptions')}>
-          <ExceptionTable exceptions={exceptions} />
+          <ExceptionTable exceptions={exceptions} today={today} />
         </Section>
       )}
     </>
