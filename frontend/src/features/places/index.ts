@@ -24,7 +24,7 @@ export { ShoppingGuide } from './components/list/ShoppingGuide';
 export { useDistanceLabel } from './hooks/use-distance-label';
 export { useFilteredPlaces } from './hooks/use-place-search';
 export { useSearchPlaceholder } from './hooks/use-search-placeholder';
-export { useHasActiveFilter, useSharedFilter } from './hooks/use-shared-filter';
+export { useSharedFilter } from './hooks/use-shared-filter';
 export { formatDayAndMonth } from './services/format-local-date';
 export { formatShareText } from './services/format-share-text';
 export { clearFilters } from './store';

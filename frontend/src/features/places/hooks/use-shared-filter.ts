@@ -15,8 +15,3 @@ export function useSharedFilter(): FilterSelection {
   const isOpenNowOnly = useOpenNowFilter((state) => state.isOpenNowOnly);
   return { categoryIds, isOpenNowOnly, isBusinessOnly: false };
 }
-
-export function useHasActiveFilter(): boolean {
-  const { categoryIds, isOpenNowOnly } = useSharedFilter();
-  return categoryIds.length > 0 || isOpenNowOnly;
-}
