@@ -10,7 +10,7 @@ import type { StreetCoverage } from './street-coverage';
 // the side with fewer streets.
 
 /** Keeps the origin inside the data when all ends of a coastline lie on one edge. */
-const ORIGIN_INSET_SHARE = 0.1;
+const ORIGIN_INSET_FRACTION = 0.1;
 
 type Chain = MercatorPoint[];
 
@@ -93,7 +93,7 @@ export function closeCoastline(coastline: Outline, streets: StreetCoverage, mapB
   // A ray from an end inside dataBox could cross the town.
   const chains = coastline.openChains.map((chain) => extendToEdge(chain, dataBox));
   const endpointCenter = getBoxCenter(computeBox(chains.flatMap(getEndpoints)));
-  const origin = interpolatePoint(endpointCenter, getBoxCenter(dataBox), ORIGIN_INSET_SHARE);
+  const origin = interpolatePoint(endpointCenter, getBoxCenter(dataBox), ORIGIN_INSET_FRACTION);
 
   const frame = mergeBoxes(dataBox, mapBox);
   const rings = chains.map((chain) => closeChain(chain, frame, origin));

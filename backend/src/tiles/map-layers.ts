@@ -56,7 +56,7 @@ const TUNNEL_KINDS: LineKind[] = [
   'majorRoad',
   'railway',
 ];
-const TUNNEL_WIDTH_SHARE = 0.4;
+const TUNNEL_WIDTH_FRACTION = 0.4;
 
 const BUILDING_OUTLINE_WIDTHS_PX: WidthsPx = [0, 0, 0, 0, 0, 1.2];
 const SQUARE_OUTLINE_WIDTHS_PX: WidthsPx = [0, 0, 0, 2, 2, 2.5];
@@ -83,7 +83,7 @@ function addDashes(layer: StrokeLayer, dashPx: number[]): StrokeLayer {
 }
 
 function createTunnel(kind: LineKind): StrokeLayer {
-  const widthsPx = LINE_WIDTHS_PX[kind].map((widthPx) => widthPx * TUNNEL_WIDTH_SHARE);
+  const widthsPx = LINE_WIDTHS_PX[kind].map((widthPx) => widthPx * TUNNEL_WIDTH_FRACTION);
   return addDashes({ ...createLine(kind, 'tunnel', 'tunnel'), widthsPx }, [14, 8]);
 }
 

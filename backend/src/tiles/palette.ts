@@ -3,10 +3,20 @@ import { mixColors, parseColor, type ColorRole, type Rgb, type TileColors } from
 /** Euclidean RGB distance. A smaller one gives smoother edges and larger files. */
 const MIN_BLEND_DISTANCE = 16;
 /** Coarse to fine, so that each pair of colours gets evenly spaced blends. */
-const BLEND_SHARES = [1 / 2, 1 / 4, 3 / 4, 1 / 8, 3 / 8, 5 / 8, 7 / 8];
+const BLEND_FRACTIONS = [1 / 2, 1 / 4, 3 / 4, 1 / 8, 3 / 8, 5 / 8, 7 / 8];
 /** Antialiasing blends the other colours with these. */
 const BACKGROUND_ROLES: ColorRole[] = ['land', 'road', 'water', 'park'];
-const BYTES_PER_PIXEL = 4;
+const OPAQUE_ALPHA = 255;
+
+/** Returns the four RGBA bytes as one integer, in the processor's byte order. */
+function packPixel(rgb: Rgb): number {
+  return new Int32Array(Uint8Array.of(...rgb, OPAQUE_ALPHA).buffer)[0];
+}
+
+function unpackPixel(pixel: number): Rgb {
+  const [red, green, blue] = new Uint8Array(Int32Array.of(pixel).buffer);
+  return [red, green, blue];
+}
 
 function computeColorDistance(first: Rgb, second: Rgb): number {
   return Math.sqrt(
@@ -15,20 +25,20 @@ function computeColorDistance(first: Rgb, second: Rgb): number {
 }
 
 function listBlends(colors: TileColors): string[] {
-  return BLEND_SHARES.flatMap((share) =>
+  return BLEND_FRACTIONS.flatMap((fraction) =>
     BACKGROUND_ROLES.flatMap((role) =>
-      Object.values(colors).map((color) => mixColors(colors[role], color, share)),
+      Object.values(colors).map((color) => mixColors(colors[role], color, fraction)),
     ),
   );
 }
 
 /**
- * The exact colours of a theme and the blends that antialiasing needs. Every tile of the theme has
- * this palette, so flat areas match across tile edges.
+ * The exact colours of a theme and the blends that antialiasing needs. The tiles of the theme have
+ * no other colours, so flat areas match across tile edges.
  */
 export class Palette {
   readonly entries: Rgb[];
-  private readonly indexByColor = new Map<number, number>();
+  private readonly nearestPixelCache = new Map<number, number>();
 
   constructor(colors: TileColors) {
     this.entries = [...new Set(Object.values(colors))].map(parseColor);
@@ -37,32 +47,30 @@ export class Palette {
     }
   }
 
-  /** Returns the index of the nearest entry for each pixel of the opaque image `rgba`. */
+  /** Returns a copy of the opaque image `rgba`, with each pixel replaced by the nearest entry. */
   quantizePixels(rgba: Uint8Array): Uint8Array {
-    const indexes = new Uint8Array(rgba.length / BYTES_PER_PIXEL);
-    let runColor = -1;
-    let runIndex = 0;
-    for (let pixelIndex = 0; pixelIndex < indexes.length; pixelIndex++) {
-      const offset = pixelIndex * BYTES_PER_PIXEL;
-      const color = (rgba[offset] << 16) | (rgba[offset + 1] << 8) | rgba[offset + 2];
-      if (color !== runColor) {
-        runColor = color;
-        runIndex = this.indexByColor.get(color) ?? this.cacheNearestIndex(color);
+    const quantizedRgba = new Uint8Array(rgba);
+    const pixels = new Int32Array(quantizedRgba.buffer);
+    let runPixel = 0;
+    let nearestPixel = 0;
+    for (let index = 0; index < pixels.length; index++) {
+      if (pixels[index] !== runPixel) {
+        runPixel = pixels[index];
+        nearestPixel = this.nearestPixelCache.get(runPixel) ?? this.cacheNearestPixel(runPixel);
       }
-      indexes[pixelIndex] = runIndex;
+      pixels[index] = nearestPixel;
     }
-    return indexes;
+    return quantizedRgba;
   }
 
   private computeDistances(rgb: Rgb): number[] {
     return this.entries.map((entry) => computeColorDistance(entry, rgb));
   }
 
-  /** `color` has the form 0xrrggbb. */
-  private cacheNearestIndex(color: number): number {
-    const distances = this.computeDistances([color >> 16, (color >> 8) & 0xff, color & 0xff]);
-    const index = distances.indexOf(Math.min(...distances));
-    this.indexByColor.set(color, index);
-    return index;
+  private cacheNearestPixel(pixel: number): number {
+    const distances = this.computeDistances(unpackPixel(pixel));
+    const nearestPixel = packPixel(this.entries[distances.indexOf(Math.min(...distances))]);
+    this.nearestPixelCache.set(pixel, nearestPixel);
+    return nearestPixel;
   }
 }

@@ -3,9 +3,9 @@ import type { MercatorPoint } from '@lookabout/domain';
 export function interpolatePoint(
   from: MercatorPoint,
   to: MercatorPoint,
-  share: number,
+  fraction: number,
 ): MercatorPoint {
-  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
 
 /** A line of at least two points that is addressed by the distance from its start. */
@@ -29,8 +29,8 @@ export class Polyline {
   getPointAt(distance: number): MercatorPoint {
     const index = this.findSegmentIndex(distance);
     const segmentLength = this.distances[index + 1] - this.distances[index];
-    const share = segmentLength === 0 ? 0 : (distance - this.distances[index]) / segmentLength;
-    return interpolatePoint(this.points[index], this.points[index + 1], share);
+    const fraction = segmentLength === 0 ? 0 : (distance - this.distances[index]) / segmentLength;
+    return interpolatePoint(this.points[index], this.points[index + 1], fraction);
   }
 
   private findSegmentIndex(distance: number): number {

@@ -5,9 +5,9 @@ import {
   TILE_SIZE_PX,
   type Bounds,
 } from '@lookabout/domain';
+import { pMapIterable } from 'p-map';
 import { LimitExceededError } from '../core/errors';
 import type { ProgressListener } from '../core/progress';
-import { forEachInTimeSlices } from '../core/time-slices';
 import type { OsmExtract } from '../osm/extract';
 import { createBoxSearch, expandBox, mergeBoxes, scaleBox, type BoxSearch } from './boxes';
 import { collectLabelSources } from './labels/label-sources';
@@ -28,6 +28,8 @@ import { createTileRenderer, type Tile, type TileContent } from './tile-renderer
 const MAX_TILES_PER_THEME = 20_000;
 /** Exceeds half the widest line, which reaches into a tile that its centre line misses. */
 const TILE_BUFFER_PX = 20;
+/** The next tiles are drawn while the thread pool encodes the previous ones. */
+const CONCURRENT_ADDRESS_COUNT = 3;
 const PROGRESS_STAGE = 'Drawing the map';
 
 export interface BaseMap {
@@ -89,11 +91,17 @@ export async function renderBaseMap(
   const tiles: Tile[] = [];
   for (const range of ranges) {
     const searchLabels = createBoxSearch(await layOutLabels(labelSources, features, range));
-    await forEachInTimeSlices(listTileAddresses(range), (address) => {
+    const renderThemes = (address: TileAddress): Promise<Tile[]> => {
       const content = findTileContent(address, searchFeatures, searchLabels);
-      tiles.push(...renderers.map((renderTile) => renderTile(content)));
-      onProgress({ stage: PROGRESS_STAGE, completedCount: tiles.length, totalCount });
+      return Promise.all(renderers.map((renderTile) => renderTile(content)));
+    };
+    const tileGroups = pMapIterable(listTileAddresses(range), renderThemes, {
+      concurrency: CONCURRENT_ADDRESS_COUNT,
     });
+    for await (const tileGroup of tileGroups) {
+      tiles.push(...tileGroup);
+      onProgress({ stage: PROGRESS_STAGE, completedCount: tiles.length, totalCount });
+    }
   }
   return { tiles };
 }

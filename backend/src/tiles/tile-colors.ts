@@ -36,11 +36,11 @@ export function parseColor(color: string): Rgb {
   return [red, green, blue];
 }
 
-/** Returns `from` at `share` 0 and `to` at `share` 1. */
-export function mixColors(from: string, to: string, share: number): string {
+/** Returns `from` at `fraction` 0 and `to` at `fraction` 1. */
+export function mixColors(from: string, to: string, fraction: number): string {
   const toRgb = parseColor(to);
   const channels = parseColor(from).map((value, index) =>
-    Math.round(value + (toRgb[index] - value) * share),
+    Math.round(value + (toRgb[index] - value) * fraction),
   );
   return `#${Buffer.from(channels).toString('hex')}`;
 }

@@ -34,7 +34,7 @@ async function renderColorAt(offset, theme = 'light') {
   const coordinate = toCoordinate(offset);
   const features = await collectMapFeatures(builder.extract, MAP_BOX);
   const content = { address: getTileAddress(coordinate, 17), features, labels: [] };
-  return readTileColor(createTileRenderer(theme)(content), coordinate);
+  return readTileColor(await createTileRenderer(theme)(content), coordinate);
 }
 
 function addSquare([eastM, northM], radiusM, tags = {}) {

@@ -1,15 +1,15 @@
 import { groupBy, MAX_TILE_ZOOM, projectCoordinate, type MercatorPoint } from '@lookabout/domain';
 import polylabel from 'polylabel';
+import { forEachInTimeSlices } from '../../core/time-slices';
 import type { OsmExtract, OsmNode, OsmWay } from '../../osm/extract';
 import { joinWays } from '../../osm/geometry';
 import { computeBox } from '../boxes';
 import { createKindMatcher, getLevel, getLineKind, type FeatureKind } from '../feature-kinds';
 import { projectChain, type MapFeature } from '../map-features';
+import { Polyline } from '../polyline';
 import { getWorldSizePx } from '../tile-grid';
-import { forEachInTimeSlices } from '../../core/time-slices';
 import { selectLabelName, type LabelName } from './label-font';
 import { compareLabelKinds, type LabelKind } from './label-styles';
-import { Polyline } from '../polyline';
 
 const ANCHOR_PRECISION = 4 / getWorldSizePx(MAX_TILE_ZOOM);
 

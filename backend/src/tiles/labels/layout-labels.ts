@@ -1,8 +1,9 @@
 import { MAX_TILE_ZOOM, TILE_SIZE_PX, type MercatorPoint } from '@lookabout/domain';
+import { forEachInTimeSlices } from '../../core/time-slices';
 import { computeBox, containsBox, expandBox, scaleBox, type Box } from '../boxes';
 import type { MapFeature } from '../map-features';
+import { Polyline } from '../polyline';
 import { getWorldSizePx, type TileRange } from '../tile-grid';
-import { forEachInTimeSlices } from '../../core/time-slices';
 import { CollisionGrid } from './collision-grid';
 import type { Glyph } from './glyph';
 import { measureText, type LabelName } from './label-font';
@@ -10,19 +11,22 @@ import type { LabelSource } from './label-sources';
 import { LABEL_STYLES, type LabelStyle } from './label-styles';
 import { layOutAlongLine, listAnchorDistancesPx } from './line-layout';
 import { layOutAtPoint } from './point-layout';
-import { Polyline } from '../polyline';
 
 interface Density {
   /** Radius around a glyph that other labels leave free. */
   glyphRadiusEm: number;
-  /** Share of a label that must lie on its line. The rest overhangs the ends. */
-  minShareOnLine: number;
+  /** Fraction of a label that must lie on its line. The rest overhangs the ends. */
+  minFractionOnLine: number;
   minAreaSizePx: number;
 }
 
-const DEFAULT_DENSITY: Density = { glyphRadiusEm: 0.95, minShareOnLine: 0.9, minAreaSizePx: 48 };
+const DEFAULT_DENSITY: Density = { glyphRadiusEm: 0.95, minFractionOnLine: 0.9, minAreaSizePx: 48 };
 /** No higher zoom can show a name that does not fit at this one. */
-const MAX_ZOOM_DENSITY: Density = { glyphRadiusEm: 0.6, minShareOnLine: 0.75, minAreaSizePx: 36 };
+const MAX_ZOOM_DENSITY: Density = {
+  glyphRadiusEm: 0.6,
+  minFractionOnLine: 0.75,
+  minAreaSizePx: 36,
+};
 
 /** The water-coloured halo of a river's name would interrupt a bridge within this distance. */
 const BRIDGE_RADIUS_PX = 12;
@@ -75,7 +79,7 @@ class LabelLayout {
   private addLineLabels(source: LabelSource, line: Polyline): void {
     const linePx = line.scaleBy(this.worldSizePx);
     const text = measureText(source.name, LABEL_STYLES[source.kind]);
-    const requiredLengthPx = text.widthPx * this.density.minShareOnLine;
+    const requiredLengthPx = text.widthPx * this.density.minFractionOnLine;
     for (const distancePx of listAnchorDistancesPx(linePx.length, requiredLengthPx)) {
       const anchorPx = linePx.getPointAt(distancePx);
       if (!this.isUsableAnchor(source, anchorPx)) continue;

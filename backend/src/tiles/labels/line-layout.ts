@@ -8,7 +8,7 @@ const ANCHOR_STEP_PX = 24;
 const SMOOTHING_RADIUS_PX = 20;
 const MAX_GLYPH_TURN_DEG = 14;
 const MAX_TOTAL_TURN_DEG = 65;
-const MIN_SPACING_SHARE = 0.92;
+const MIN_SPACING_FRACTION = 0.92;
 
 /**
  * Returns the distances along a line of `lengthPx` at which a text of `widthPx` can be centred,
@@ -42,7 +42,7 @@ function hasOverlappingGlyphs(glyphs: Glyph[], { characters }: MeasuredText): bo
   return glyphs.slice(1).some((glyph, index) => {
     const spacingPx = Math.hypot(glyph.x - glyphs[index].x, glyph.y - glyphs[index].y);
     const fontSpacingPx = characters[index + 1].centerPx - characters[index].centerPx;
-    return spacingPx < fontSpacingPx * MIN_SPACING_SHARE;
+    return spacingPx < fontSpacingPx * MIN_SPACING_FRACTION;
   });
 }
 
