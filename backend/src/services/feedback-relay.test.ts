@@ -41,7 +41,7 @@ describe('the mail', () => {
   });
 
   it('carries markup and a lone dot as plain text', async () => {
-    const body = '<b>Grüße</b> 🏰\n.\nfrom the bridge';
+    const body = '<script>alert(1)</script> =1+1 Grüße 🏰\n.\nfrom the bridge';
 
     expect(await getRelayedMail({ body })).toMatchObject({
       html: false,

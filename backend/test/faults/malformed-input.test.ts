@@ -1,6 +1,8 @@
+import { buildPlace } from '@lookabout/domain/test';
 import type { InjectOptions, RouteOptions } from 'fastify';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { z } from 'zod';
+import { uploadBodySchema } from '../../src/schemas/admin-requests';
 import { signInNewOperator } from '../console-client';
 import { buildFeedback } from '../feedback-helpers';
 import { storeTown } from '../store-content';
@@ -8,15 +10,44 @@ import { storePlaces } from '../store-places';
 import { createTestApp } from '../test-app';
 
 const PATH_PARAMETER_PATTERN = /:(\w+)(?:\(.*?\))?|\*/g;
+/** A UUID, which the routes of feedback messages require of their `id`. */
+const PLACE_ID = '5f0c1a52-7f3e-4c1b-9d54-0a6c2f1e8b37';
 
 /** Valid values by field name, so that a request with one malformed field reaches its handler. */
 const VALID_FIELDS = {
   ...buildFeedback(),
+  ...buildPlace(),
+  openingHours: [],
+  specialHours: [],
+  baseFieldsHash: 'outdated',
+  baseFields: {},
+  placeIds: [PLACE_ID],
+  changes: {},
+  photoIds: [],
+  parentId: null,
+  timeZone: 'Europe/Berlin',
+  countryCode: 'DE',
+  operatorPhone: null,
+  operatorEmail: null,
+  operatorWebsite: null,
+  bounds: '8.70,49.40,8.72,49.42',
+  format: 'csv',
+  fileName: 'places.csv',
+  '*': 'index.css',
+  open: 'now',
+  email: 'eve@town.example',
+  newPassword: 'another long password',
+  repeatedPassword: 'another long password',
   from: '49.41,8.71',
   to: '49.42,8.71',
-  id: 'place-1',
+  id: PLACE_ID,
   zoom: 12,
   stepFree: false,
+};
+
+const UPLOAD_OPTIONS = {
+  payload: 'name,lat,lon\nOld Mill,49.41,8.71',
+  headers: { 'Content-Type': 'application/octet-stream' },
 };
 
 const MALFORMED_VALUES = Object.entries({
@@ -50,7 +81,10 @@ const MALFORMED_BODIES = [
   ],
 ] as const;
 
+const HANDLER_HEADER = 'x-reached-handler';
+
 const { app, database, close } = await createTestApp();
+app.addHook('preHandler', async (_request, reply) => void reply.header(HANDLER_HEADER, 'true'));
 const routes: RouteOptions[] = [];
 app.addHook('onRoute', (route) => {
   const methods = [route.method]
@@ -60,14 +94,15 @@ app.addHook('onRoute', (route) => {
 });
 await app.ready();
 await storeTown(database);
-await storePlaces(database, {});
+await storePlaces(database, { id: PLACE_ID });
 afterAll(close);
 
 let requestCount = 0;
 let sessionHeaders = await signInNewOperator({ app, database });
 
-// The test of the sign-out route ends the session.
+// Other tests end the session and reach the limit of wrong passwords.
 beforeEach(async () => {
+  await database.$client.query('delete from password_attempts');
   const { statusCode } = await app.inject({ url: '/admin/api/session', headers: sessionHeaders });
   if (statusCode !== 200) sessionHeaders = await signInNewOperator({ app, database });
 });
@@ -79,12 +114,18 @@ function listSchemaFields(schema: unknown) {
   );
 }
 
+/** The body of a form edit has its input in the property `fields`. */
+function listFormFields(schema: unknown) {
+  return schema instanceof z.ZodObject ? listSchemaFields(schema.shape.fields) : [];
+}
+
 function listFields({ url, schema }: RouteOptions) {
   const pathFields = [...url.matchAll(PATH_PARAMETER_PATTERN)].map(([, name = '*']) => name);
   return [
     ...pathFields,
     ...listSchemaFields(schema?.querystring),
     ...listSchemaFields(schema?.body),
+    ...listFormFields(schema?.body),
   ];
 }
 
@@ -100,7 +141,11 @@ function sendRequest(
   fields: Record<string, unknown>,
   options?: InjectOptions,
 ) {
-  const getValue = (name: string) => ({ [name]: 1, ...VALID_FIELDS, ...fields })[name];
+  const values: Record<string, unknown> = { ...VALID_FIELDS, ...fields };
+  const getValue = (name: string) => (name in values ? values[name] : '1');
+  const formEntries = listFormFields(route.schema?.body).map((name) => [name, getValue(name)]);
+  if (!('fields' in values)) values.fields = Object.fromEntries(formEntries);
+
   const path = route.url.replace(PATH_PARAMETER_PATTERN, (_match, name = '*') =>
     encodeUrlValue(getValue(name)),
   );
@@ -108,17 +153,24 @@ function sendRequest(
     (name) => `${name}=${encodeUrlValue(getValue(name))}`,
   );
   const bodyEntries = listSchemaFields(route.schema?.body).map((name) => [name, getValue(name)]);
+  const bodyOptions = options ?? (route.schema?.body === uploadBodySchema ? UPLOAD_OPTIONS : {});
   return app.inject({
     method: route.method as InjectOptions['method'],
     url: `${path}?${query.join('&')}`,
     payload: bodyEntries.length > 0 ? Object.fromEntries(bodyEntries) : undefined,
     remoteAddress: `2001:db8:${(++requestCount).toString(16)}::1`,
-    ...options,
-    headers: { ...sessionHeaders, ...options?.headers },
+    ...bodyOptions,
+    headers: { ...sessionHeaders, ...bodyOptions.headers },
   });
 }
 
 describe.each(routes.filter((route) => listFields(route).length > 0))('$method $url', (route) => {
+  it('reaches its handler with valid fields', async () => {
+    const response = await sendRequest(route, {});
+
+    expect(response.headers, response.body).toHaveProperty(HANDLER_HEADER);
+  });
+
   it.each(listFields(route))('gives no server error for a malformed %s', async (field) => {
     for (const [description, value] of MALFORMED_VALUES) {
       const { statusCode } = await sendRequest(route, { [field]: value });
