@@ -139,6 +139,20 @@ describe('a change of options', () => {
     expect(trip.getPhase()).toBe('fallback');
   });
 
+  it('requests a new route when steps are allowed again', () => {
+    const trip = startTrip(SERVER_PLAN, { isStepFree: true });
+
+    expect(trip.changeOptions({ isStepFree: false }).state.pendingRequest?.isStepFree).toBe(false);
+  });
+
+  it('keeps the step-free route when steps are allowed offline', () => {
+    const trip = startTrip(SERVER_PLAN, { isStepFree: true }).changeOptions({ isOnline: false });
+
+    trip.changeOptions({ isStepFree: false }).receivePlan(OFFLINE_PLAN);
+
+    expect(trip.getPhase()).toBe('onRoute');
+  });
+
   it('skips a server that has just failed when the graph is enabled', () => {
     const { state } = startTrip(FAILED_PLAN).changeOptions({ graphPath: 'graph.bin' });
 

@@ -95,8 +95,10 @@ function applyFix(previousState: TripState, fix: TripFix): TripState {
 
 function applyOptions(previousState: TripState, options: RouteOptions): TripState {
   const { options: previousOptions, route } = previousState;
+  const hasStepFreeChanged = options.isStepFree !== previousOptions.isStepFree;
+  // A step-free route stays valid when steps are allowed, so it is kept in case planning fails.
   const isRouteObsolete =
-    options.isStepFree !== previousOptions.isStepFree ||
+    (hasStepFreeChanged && options.isStepFree) ||
     (route?.kind === 'phone' && options.graphPath === null);
   const hasReconnected = options.isOnline && !previousOptions.isOnline;
   const state = {
@@ -105,7 +107,8 @@ function applyOptions(previousState: TripState, options: RouteOptions): TripStat
     route: isRouteObsolete ? null : route,
     isServerUnavailable: previousState.isServerUnavailable && !hasReconnected,
   };
-  if (state.route && !state.fallback && !state.pendingRequest) return state;
+  const isRouteCurrent = state.route && !state.fallback && !state.pendingRequest;
+  if (isRouteCurrent && !hasStepFreeChanged) return state;
 
   // "Follow streets" must not wait for the timeout of a server that has just failed.
   const isServerSkipped =
