@@ -11,6 +11,10 @@ export { useCameraPose, useCompassHeading } from './hooks/use-orientation';
 export { useOverlayMetrics } from './hooks/use-overlay-metrics';
 export { useOverlayView } from './hooks/use-overlay-view';
 export { usePoseSelector } from './hooks/use-pose-selector';
-export { projectBearing, type OverlayMetrics } from './services/overlay-geometry';
+export {
+  computeSingleRowMetrics,
+  projectBearing,
+  type OverlayMetrics,
+} from './services/overlay-geometry';
 export { useLiveOverlayStatus } from './store';
 export type { SharedPose } from './types';

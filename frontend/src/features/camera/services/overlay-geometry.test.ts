@@ -3,6 +3,7 @@ import {
   computeBaselineY,
   computeHorizonY,
   computeLabelLeft,
+  computeSingleRowMetrics,
   projectBearing,
 } from './overlay-geometry';
 
@@ -39,4 +40,14 @@ it('centres a label on its bearing', () => {
 
 it('moves a label at the edge onto the screen', () => {
   expect(computeLabelLeft(10, 120, METRICS)).toBe(4);
+});
+
+it.each([
+  ['four rows', 584],
+  ['no row', 200],
+])('puts a single row directly below the header where there is space for %s', (_, freeBottom) => {
+  const metrics = computeSingleRowMetrics(buildMetrics({ freeTop: 100, freeBottom }));
+
+  expect(metrics.rowCount).toBe(1);
+  expect(computeBaselineY(-60, metrics)).toBe(176);
 });

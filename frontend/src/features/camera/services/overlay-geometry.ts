@@ -76,6 +76,14 @@ export function computeOverlayMetrics(viewport: Viewport): OverlayMetrics {
   };
 }
 
+/** Exactly one row, even if none fits. Its label follows the horizon up to `freeTop`. */
+export function computeSingleRowMetrics(metrics: OverlayMetrics): OverlayMetrics {
+  const surplusHeight = (metrics.rowCount - 1) * (metrics.maxLabelHeight + LABEL_GAP);
+  const minBaselineY = metrics.minBaselineY - surplusHeight;
+  const maxBaselineY = Math.max(metrics.maxBaselineY, minBaselineY);
+  return { ...metrics, rowCount: 1, minBaselineY, maxBaselineY };
+}
+
 /** From the baseline up to the middle of the labels in `row`. */
 export function computeRowOffset(row: number, { maxLabelHeight }: OverlayMetrics): number {
   return MIN_LEADER_LENGTH + row * (maxLabelHeight + LABEL_GAP) + maxLabelHeight / 2;

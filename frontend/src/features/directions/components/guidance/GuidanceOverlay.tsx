@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  computeSingleRowMetrics,
   MarkerLayer,
   OverlayFrame,
   RaisePhoneHint,
@@ -17,6 +18,9 @@ import { TripHeader } from '../TripHeader';
 import { GroundPath } from './GroundPath';
 import { TurnHint } from './TurnHint';
 
+/** Added to the markers' own distance from the panel, it keeps the marker above the turn hint. */
+const TURN_HINT_CLEARANCE = 44;
+
 /** The route on the ground and the destination's marker, over the camera's picture. */
 export function GuidanceOverlay({
   trip,
@@ -30,7 +34,8 @@ export function GuidanceOverlay({
   const headingDeg = useCompassHeading();
   const origin = useUserPosition();
   const places = useMemo(() => [trip.place], [trip.place]);
-  const { metrics, layoutHandlers } = useOverlayMetrics();
+  const layout = useOverlayMetrics(TURN_HINT_CLEARANCE);
+  const metrics = useMemo(() => computeSingleRowMetrics(layout.metrics), [layout.metrics]);
   const { view } = useOverlayView({ pose, origin, places, radiusM: Infinity }, metrics);
   const progress = getProgress(trip.status);
   const isRaised = view.kind === 'markers' || view.kind === 'noneInView';
@@ -56,7 +61,7 @@ export function GuidanceOverlay({
   );
   return (
     <OverlayFrame
-      layoutHandlers={layoutHandlers}
+      layoutHandlers={layout.layoutHandlers}
       scene={scene}
       header={<TripHeader trip={trip} />}
       footer={panel}
