@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { useActiveRoute } from '@/features/directions/store';
 import { syncContent } from '@/features/sync/services/feed/sync-content';
 import { CASTLE, openDirections } from '../../../test/open-directions';
@@ -58,7 +58,7 @@ describe('"Follow streets"', () => {
     expect(screen.getByText('6 min · straight line')).toBeOnTheScreen();
   });
 
-  it('gives way to an explanation without the offline package', async () => {
+  it('is replaced by an explanation without the offline package', async () => {
     await openDirections({ connection: 'offline', settings: { isFollowingStreets: true } });
 
     expect(screen.queryByRole('switch')).toBeNull();
@@ -127,6 +127,16 @@ describe('"Step-free"', () => {
     expect(app.routeApi.fetchRoute.mock.lastCall?.[0].isStepFree).toBe(true);
   });
 
+  it('replaces a route with steps by the straight line when it is turned on offline', async () => {
+    const app = await openDirections({ hasGraph: true });
+    await app.network.setConnection('offline');
+
+    await pressControl('Step-free', 'checkbox');
+
+    expect(screen.getByText('6 min · straight line')).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Follow streets' })).toBeOnTheScreen();
+  });
+
   it('is turned off by "Allow steps"', async () => {
     await openDirections({
       settings: { isStepFree: true },
@@ -155,6 +165,17 @@ describe('walking', () => {
     await pressControl(/Turn right into Castle Lane/);
 
     expect(screen.getByText('Arrive at Old Castle')).toBeOnTheScreen();
+  });
+
+  it('announces a turn with its distance, and again on reaching it', async () => {
+    const app = await openDirections();
+
+    await app.emitFixes('0,100 0,200 0,300 0,392 0,396');
+
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.slice(-2)).toEqual([
+      ['In 400 m: Turn right into Castle Lane'],
+      ['Now: Turn right into Castle Lane'],
+    ]);
   });
 
   it('uses high-accuracy location', async () => {
@@ -208,6 +229,27 @@ describe('arrival', () => {
     await pressControl('Directions');
 
     expect(screen.getByText('700 m')).toBeOnTheScreen();
+  });
+});
+
+describe('on a small screen', () => {
+  const regularWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...regularWindow, width: 320, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  it("omits the place's name on the way", async () => {
+    await openDirections();
+
+    expect(screen.queryByText('Old Castle')).toBeNull();
+  });
+
+  it("shows the place's name on arrival", async () => {
+    const app = await openDirections();
+
+    await app.emitFixes('290,400');
+
+    expect(screen.getByText('Old Castle')).toBeOnTheScreen();
   });
 });
 

@@ -32,7 +32,7 @@ export function TripMap({
   const markers = useMemo(() => [buildPlaceMarker(place, { isSelected: true })], [place]);
   const progress = getProgress(status);
 
-  const releaseMap = useCallback(() => selectMode('free'), [selectMode]);
+  const selectFreeMode = useCallback(() => selectMode('free'), [selectMode]);
   const locateUser = (position: Coordinate): void => {
     if (status.phase === 'farFromTown') {
       const distance = formatDistance(status.distanceM, i18n.language);
@@ -53,7 +53,7 @@ export function TripMap({
         route={status.phase === 'planning' ? undefined : progress?.remainingPath}
         headingDeg={headingDeg}
         onLocate={locateUser}
-        onUserGesture={releaseMap}
+        onUserGesture={selectFreeMode}
       />
       <View
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}

@@ -5,10 +5,10 @@ import { getProgress } from '../services/trip-status';
 import { setActiveRoute } from '../store';
 import type { Trip } from '../types';
 
-/** Publishes the route, keeps the screen awake while it leads the user, and plays a haptic on arrival. */
+/** Publishes the route, keeps the screen awake during navigation, and plays a haptic on arrival. */
 export function useTripEffects({ status, routeLine }: Trip): void {
   const { system } = useAdapters();
-  const isLeading = useIsScreenActive() && getProgress(status) !== null;
+  const isNavigating = useIsScreenActive() && getProgress(status) !== null;
   const hasArrived = status.phase === 'arrived';
 
   useEffect(() => {
@@ -17,10 +17,10 @@ export function useTripEffects({ status, routeLine }: Trip): void {
   }, [routeLine]);
 
   useEffect(() => {
-    if (!isLeading) return;
+    if (!isNavigating) return;
     system.setKeepAwake(true);
     return () => system.setKeepAwake(false);
-  }, [system, isLeading]);
+  }, [system, isNavigating]);
 
   useEffect(() => {
     if (hasArrived) system.playHaptic();

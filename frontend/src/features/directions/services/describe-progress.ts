@@ -30,8 +30,12 @@ export function describeTurn(
     : t(`directions.streetTurns.${maneuver}`, { street: streetName });
 }
 
+export function isTurnImminent(distanceM: number): boolean {
+  return distanceM <= MAX_IMMINENT_TURN_DISTANCE_M;
+}
+
 export function describeTurnDistance(distanceM: number, language: string, t: TFunction): string {
-  return distanceM <= MAX_IMMINENT_TURN_DISTANCE_M
+  return isTurnImminent(distanceM)
     ? t('directions.now')
     : t('directions.inDistance', { distance: formatDistance(distanceM, language) });
 }

@@ -22,7 +22,7 @@ export function computeTripStatus(state: TripState): TripStatus {
     : { phase: 'planning', progress };
 }
 
-/** Null in the phases that lead nowhere. */
+/** Null without a position, far from the town and after arrival. */
 export function getProgress(status: TripStatus): RouteProgress | null {
   return 'progress' in status ? status.progress : null;
 }

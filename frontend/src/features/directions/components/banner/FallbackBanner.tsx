@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { SPACING } from '@/constants/theme';
 import { updateSettings } from '@/features/settings';
 import { describeBearing } from '../../services/describe-progress';
@@ -27,24 +28,26 @@ interface FallbackBannerProps {
 /** Says why the route is a straight line, with the action that can change that. */
 export function FallbackBanner({ reason, bearingDeg, onRetry }: FallbackBannerProps): ReactElement {
   const { t } = useTranslation();
-  const actions: Partial<Record<FallbackReason, { label: string; onPress: () => void }>> = {
-    server_unavailable: { label: t('common.retry'), onPress: onRetry },
-    no_step_free_route: {
-      label: t('directions.allowSteps'),
-      onPress: () => updateSettings({ isStepFree: false }),
-    },
-  };
-  const action = actions[reason];
+  const retryButton = <IconButton icon="refresh" label={t('common.retry')} onPress={onRetry} />;
   return (
     <InstructionCard
       icon={ICONS[reason]}
       tone="warning"
       title={t(`directions.fallbacks.${reason}`)}
       message={`${describeBearing(bearingDeg, t)} ${t('directions.straightLineWarning')}`}
+      trailingButton={reason === 'server_unavailable' ? retryButton : undefined}
     >
-      {action && <Button {...action} variant="secondary" isCompact style={styles.action} />}
+      {reason === 'no_step_free_route' && (
+        <Button
+          label={t('directions.allowSteps')}
+          variant="secondary"
+          isCompact
+          onPress={() => updateSettings({ isStepFree: false })}
+          style={styles.action}
+        />
+      )}
     </InstructionCard>
   );
 }
 
-const styles = StyleSheet.create({ action: { margin: SPACING.md, marginTop: 0 } });
+const styles = StyleSheet.create({ action: { margin: SPACING.sm, marginTop: 0 } });

@@ -1,24 +1,26 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { createHardShadow, createOutlineStyle, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 import { createStylesHook } from '@/hooks/create-styles-hook';
+import { useIsSmallScreen } from '../../hooks/use-is-small-screen';
 import { TripText } from '../TripText';
 
-const MIN_CARD_HEIGHT = 72;
-const ICON_SIZE = 42;
-const MIN_LARGE_TITLE_SCREEN_WIDTH = 360;
+const MIN_CARD_HEIGHTS = { regular: 72, small: 60 };
+const LEADING_ICON_SIZES = { regular: 42, small: 34 };
 
 interface InstructionCardProps extends PropsWithChildren {
   /** Without it, the card shows an activity indicator. */
   icon?: IconName;
   tone?: 'primary' | 'success' | 'warning' | 'error';
   overline?: string;
-  /** Announced to screen readers whenever it changes. */
+  /** Announced to screen readers whenever it changes, after the current `overline`. */
   title: string;
   message?: string;
   trailingIcon?: IconName;
+  /** On a small screen, it takes the space of `icon`. */
+  trailingButton?: ReactElement;
 }
 
 export function InstructionCard({
@@ -28,28 +30,31 @@ export function InstructionCard({
   title,
   message,
   trailingIcon,
+  trailingButton,
   children,
 }: InstructionCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
-  const isTitleLarge = message === undefined && width >= MIN_LARGE_TITLE_SCREEN_WIDTH;
+  const isSmallScreen = useIsSmallScreen();
+  const iconSize = isSmallScreen ? LEADING_ICON_SIZES.small : LEADING_ICON_SIZES.regular;
+  const hasIconSpace = !isSmallScreen || !trailingButton;
+  const isTitleLarge = message === undefined && !isSmallScreen;
   const shadowColor = tone === 'primary' ? colors.emphasisShadow : colors.cardShadow;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  const announceTitle = useEffectEvent(() => {
+    AccessibilityInfo.announceForAccessibility(overline ? `${overline}: ${title}` : title);
+  });
+  useEffect(() => announceTitle(), [title]);
 
   return (
     <View style={[styles.card, { borderColor: colors[tone] }, createHardShadow(shadowColor)]}>
-      <View style={styles.content}>
-        {icon ? (
-          <Icon name={icon} size={ICON_SIZE} color={tone} />
-        ) : (
+      <View style={[styles.content, isSmallScreen && styles.smallContent]}>
+        {icon && hasIconSpace && <Icon name={icon} size={iconSize} color={tone} />}
+        {!icon && (
           <ActivityIndicator
             size="large"
             color={colors.primary}
-            style={styles.indicator}
+            style={{ width: iconSize }}
             aria-hidden
           />
         )}
@@ -69,6 +74,7 @@ export function InstructionCard({
           )}
         </View>
         {trailingIcon && <Icon name={trailingIcon} color="textSecondary" />}
+        {trailingButton}
       </View>
       {children}
     </View>
@@ -78,13 +84,13 @@ export function InstructionCard({
 const useStyles = createStylesHook((colors) => ({
   card: createOutlineStyle(colors),
   content: {
-    minHeight: MIN_CARD_HEIGHT,
+    minHeight: MIN_CARD_HEIGHTS.regular,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  indicator: { width: ICON_SIZE },
+  smallContent: { minHeight: MIN_CARD_HEIGHTS.small, gap: SPACING.sm },
   texts: { flex: 1 },
 }));

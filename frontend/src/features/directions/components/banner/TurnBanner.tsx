@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/components/Touchable';
 import { MANEUVER_ICONS } from '../../constants';
-import { describeTurn, describeTurnDistance } from '../../services/describe-progress';
+import {
+  describeTurn,
+  describeTurnDistance,
+  isTurnImminent,
+} from '../../services/describe-progress';
 import type { UpcomingTurn } from '../../types';
 import { InstructionCard } from './InstructionCard';
 import { TurnListSheet } from './TurnListSheet';
@@ -18,6 +22,8 @@ export function TurnBanner({
   const { t, i18n } = useTranslation();
   const [isListOpen, setIsListOpen] = useState(false);
   const [nextTurn] = turns;
+  // A new key makes the card announce a turn twice: when it becomes the next one, and on reaching it.
+  const announcementKey = `${turns.length} ${isTurnImminent(nextTurn.distanceM)}`;
   return (
     <>
       <Touchable
@@ -25,6 +31,7 @@ export function TurnBanner({
         onPress={() => setIsListOpen(true)}
       >
         <InstructionCard
+          key={announcementKey}
           icon={MANEUVER_ICONS[nextTurn.maneuver]}
           overline={describeTurnDistance(nextTurn.distanceM, i18n.language, t)}
           title={describeTurn(nextTurn, placeTitle, t)}

@@ -7,9 +7,10 @@ import { AppText } from '@/components/AppText';
 import { SHAPE } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 import { createStylesHook } from '@/hooks/create-styles-hook';
+import { useIsSmallScreen } from '../../hooks/use-is-small-screen';
 import { describeBearing } from '../../services/describe-progress';
 
-const DIAL_SIZE = 84;
+const DIAL_SIZES = { regular: 84, small: 68 };
 const ARROW_VIEW_BOX = '-40 -40 80 80';
 const ARROW_PATH = 'M0 -24L17 19L0 10L-17 19Z';
 
@@ -45,12 +46,13 @@ export function CompassArrow(props: CompassArrowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const size = useIsSmallScreen() ? DIAL_SIZES.small : DIAL_SIZES.regular;
   return (
     <View
       accessible
       role="img"
       aria-label={describeBearing(props.bearingDeg, t)}
-      style={styles.dial}
+      style={[styles.dial, { width: size, height: size, borderRadius: size / 2 }]}
     >
       <RotatedLayer {...props} bearingDeg={0}>
         <AppText
@@ -72,9 +74,6 @@ export function CompassArrow(props: CompassArrowProps): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   dial: {
-    width: DIAL_SIZE,
-    height: DIAL_SIZE,
-    borderRadius: DIAL_SIZE / 2,
     borderWidth: SHAPE.borderWidth,
     borderColor: colors.border,
     backgroundColor: colors.background,

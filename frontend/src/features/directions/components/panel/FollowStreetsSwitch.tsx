@@ -7,6 +7,7 @@ import {
   applyOpacity,
   createOutlineStyle,
   ICON_SIZES,
+  MIN_TOUCH_SIZE,
   OPACITY,
   SHAPE,
   SPACING,
@@ -14,6 +15,7 @@ import {
 import { updateSettings, useSettings } from '@/features/settings';
 import { useWalkingGraphPath } from '@/features/sync';
 import { createStylesHook } from '@/hooks/create-styles-hook';
+import { useIsSmallScreen } from '../../hooks/use-is-small-screen';
 import { TripText } from '../TripText';
 
 const TRACK_WIDTH = 48;
@@ -22,6 +24,7 @@ const THUMB_SIZE = 20;
 export function FollowStreetsSwitch(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const hasGraph = useWalkingGraphPath() !== null;
   const isOn = useSettings((settings) => settings.isFollowingStreets);
   if (!hasGraph) {
@@ -43,7 +46,7 @@ export function FollowStreetsSwitch(): ReactElement {
       <Icon name="map-marker-path" size={ICON_SIZES.large} />
       <View style={styles.texts}>
         <TripText variant="bodyStrong">{t('directions.followStreets.label')}</TripText>
-        {!isOn && (
+        {!isOn && !isSmallScreen && (
           <TripText variant="caption" color="textSecondary">
             {t('directions.followStreets.description')}
           </TripText>
@@ -61,13 +64,13 @@ const useStyles = createStylesHook((colors) => ({
     ...createOutlineStyle(colors),
     backgroundColor: applyOpacity(colors.primary, OPACITY.tint),
     borderColor: colors.primary,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: SPACING.sm },
   track: {
     ...createOutlineStyle(colors),
     width: TRACK_WIDTH,

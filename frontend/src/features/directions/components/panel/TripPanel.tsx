@@ -4,6 +4,7 @@ import type { DerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SHAPE, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/create-styles-hook';
+import { useIsSmallScreen } from '../../hooks/use-is-small-screen';
 import type { Trip } from '../../types';
 import { TripActions, type ViewAction } from './TripActions';
 import { TripSummary } from './TripSummary';
@@ -22,12 +23,17 @@ export function TripPanel({
 }: TripPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       onLayout={onLayout}
       style={styles.panel}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
+      contentContainerStyle={[
+        styles.content,
+        isSmallScreen && styles.smallContent,
+        { paddingBottom: insets.bottom + SPACING.md },
+      ]}
     >
       <TripSummary trip={trip} headingDeg={headingDeg} />
       <TripActions trip={trip} viewAction={viewAction} />
@@ -46,4 +52,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: SPACING.lg,
   },
   content: { gap: SPACING.md, padding: SCREEN_MARGIN },
+  smallContent: { gap: SPACING.sm, paddingTop: SPACING.sm },
 }));

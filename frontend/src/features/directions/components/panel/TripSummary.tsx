@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { SHAPE, SPACING } from '@/constants/theme';
 import { CategoryIcon } from '@/features/places';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsSmallScreen } from '../../hooks/use-is-small-screen';
 import { describeWalkingTime } from '../../services/describe-progress';
 import { getProgress } from '../../services/trip-status';
 import type { Trip } from '../../types';
@@ -36,12 +37,15 @@ export function TripSummary({
   const { status, place } = trip;
   const progress = getProgress(status);
   const distanceM = status.phase === 'farFromTown' ? status.distanceM : progress?.remainingM;
+  const isTitleShown = !useIsSmallScreen() || !progress;
 
   const texts = (
     <View accessible>
-      <TripText variant="bodyStrong" numberOfLines={2}>
-        {place.title}
-      </TripText>
+      {isTitleShown && (
+        <TripText variant="bodyStrong" numberOfLines={2}>
+          {place.title}
+        </TripText>
+      )}
       <TripText variant="small" color="textSecondary">
         {describeTrip(trip, t)}
       </TripText>
