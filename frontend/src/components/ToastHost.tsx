@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_MARGIN } from '@/constants/theme';
-import { createStylesHook } from '@/hooks/create-styles-hook';
+import { SCREEN_MARGIN, THEMES } from '@/constants/theme';
+import { ThemeContext, useTheme } from '@/contexts/theme-context';
 import { hideToast, useToastStore } from '@/services/toast';
 import { Banner } from './Banner';
 
@@ -11,9 +11,9 @@ const DURATION_WITH_ACTION_MS = 8000;
 /** Clears the tab bar and a screen's bottom button. */
 const BOTTOM_OFFSET = 84;
 
-/** Shows what `showToast` sets. Mounted once. */
+/** Shows what `showToast` sets, in the inverse theme so that it differs from a card. Mounted once. */
 export function ToastHost(): ReactElement | null {
-  const styles = useStyles();
+  const inverseTheme = useTheme().name === 'dark' ? THEMES.light : THEMES.dark;
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
 
@@ -30,17 +30,17 @@ export function ToastHost(): ReactElement | null {
   };
   return (
     <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Banner
-        icon="information-outline"
-        message={toast.message}
-        action={toast.action && { label: toast.action.label, onPress: runAction }}
-        style={styles.banner}
-      />
+      <ThemeContext value={inverseTheme}>
+        <Banner
+          icon="information-outline"
+          message={toast.message}
+          action={toast.action && { label: toast.action.label, onPress: runAction }}
+        />
+      </ThemeContext>
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   container: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN },
-  banner: { borderColor: colors.primary },
-}));
+});
