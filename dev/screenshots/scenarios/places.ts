@@ -15,7 +15,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'list-filtered',
     tab: 'List',
-    settings: { activeCategoryIds: ['facilities'] },
+    settings: { activeCategoryIds: ['sights'] },
     prepareScreen: (phone) => pressChip(phone, phone.t('places.openNow')),
   },
   { name: 'list-no-match', tab: 'List', prepareScreen: (phone) => enterQuery(phone, 'musem') },

@@ -1,6 +1,6 @@
 import type { CatalogPlace } from '@lookabout/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
@@ -24,13 +24,18 @@ export function PlaceRow({
 }: PlaceRowProps): ReactElement {
   // The title of an unnamed place already is its category's name.
   const rootCategory = useCatalog().categoryTree.nodesById.get(place.category.pathIds[0]);
+  const isTextLarge = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
   return (
     <Touchable {...touchableProps} style={styles.row}>
       <View style={styles.summary}>
         <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
         <View style={styles.texts}>
           <View style={styles.titleLine}>
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={2}
+              style={isTextLarge ? styles.fullWidthTitle : styles.title}
+            >
               {place.title}
             </AppText>
             {distanceLabel !== null && (
@@ -58,6 +63,7 @@ const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.md - 2 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: 'row', gap: SPACING.sm },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   title: { flex: 1 },
+  fullWidthTitle: { width: '100%' },
 });

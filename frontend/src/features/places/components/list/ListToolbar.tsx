@@ -11,32 +11,29 @@ export function ListToolbar({
   children,
 }: PropsWithChildren<{ countLabel: string }>): ReactElement {
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.status}>
+    <View>
+      <View style={styles.sortLine}>
         <AppText
           variant="small"
           color="textSecondary"
           aria-live="polite"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.count}
         >
           {countLabel}
         </AppText>
+        {children}
+      </View>
+      <View style={styles.pills}>
         <OfflinePill />
         <ApproximatePositionPill />
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  status: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-  },
+  sortLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  count: { flex: 1 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
 });
