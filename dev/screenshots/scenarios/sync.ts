@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { contentFeedSchema, type ContentFeed } from '@lookabout/domain';
 import type { Phone } from '../../browser/phone';
+import { pressButton } from '../../browser/phone-actions';
 import type { Scenario } from '../scenario';
 
 const CONTENT_URL = /\/content\?/;
@@ -54,10 +55,6 @@ async function launchWithLargePhotos(phone: Phone): Promise<void> {
 async function launchWithFailingPhotos(phone: Phone): Promise<void> {
   await phone.page.route(PHOTO_URL, (route) => route.abort());
   await phone.launchApp();
-}
-
-async function pressButton({ page }: Phone, name: string): Promise<void> {
-  await page.getByRole('button', { name }).click();
 }
 
 export const scenarios: Scenario[] = [

@@ -1,4 +1,4 @@
-import { FONT_SIZES } from '@lookabout/domain';
+import { FONT_SIZES, MAX_QUERY_LENGTH } from '@lookabout/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -14,8 +14,6 @@ import { useTheme } from '@/contexts/theme-context';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-
-const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps {
   query: string;

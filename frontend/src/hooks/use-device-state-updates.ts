@@ -1,8 +1,7 @@
+import { MINUTE_MS } from '@lookabout/domain';
 import { useEffect } from 'react';
 import { useAdapters } from '@/contexts/adapters-context';
 import { useDeviceState } from '@/services/device-state';
-
-const MINUTE_MS = 60_000;
 
 /** Keeps `useDeviceState` current. Mounted once. */
 export function useDeviceStateUpdates(): void {

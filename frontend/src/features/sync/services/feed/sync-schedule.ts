@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@lookabout/domain';
 import { SYNC_INTERVAL_MINUTES } from '../../constants';
 import type { SyncState } from '../../types';
 
-const SYNC_INTERVAL_MS = SYNC_INTERVAL_MINUTES * 60_000;
+const SYNC_INTERVAL_MS = SYNC_INTERVAL_MINUTES * MINUTE_MS;
 
 export function isSyncDue(
   { status, lastSyncAt }: Pick<SyncState, 'status' | 'lastSyncAt'>,
