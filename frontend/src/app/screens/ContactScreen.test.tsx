@@ -5,7 +5,7 @@ import { enterText, pressControl } from '../../../test/screen-actions';
 const MESSAGE = 'When is the market?';
 
 async function typeMessage(text = MESSAGE) {
-  const app = await renderApp({ tab: 'More' });
+  const app = await renderApp({ tab: 'More', time: '2027-01-11T12:00' });
   await pressControl(/Contact/);
   await enterText('Message', text);
   return app;
