@@ -150,6 +150,7 @@ export const MAP_LAYERS: (FillLayer | StrokeLayer)[] = [
   createLine('river', 'bridge', 'water'),
   { ...createLine('path', 'bridge', 'land'), widthsPx: FOOTBRIDGE_WIDTHS_PX, lineCap: 'butt' },
   ...createRoadCasings('bridge'),
+  { ...createFill('square', 'pedestrian', 14), level: 'bridge' },
   ...createPaths('bridge'),
   ...createRoads('bridge'),
   ...createRailways('bridge'),

@@ -94,6 +94,13 @@ describe('features', () => {
     expect(await renderColorAt(CENTER)).toBe(COLORS.road);
   });
 
+  it('draws a pedestrian area on a bridge over water', async () => {
+    addSquare(CENTER, 200, { natural: 'water' });
+    addSquare(CENTER, 20, { highway: 'pedestrian', area: 'yes', bridge: 'yes' });
+
+    expect(await renderColorAt(CENTER)).toBe(COLORS.pedestrian);
+  });
+
   it('draws a building over a tunnel', async () => {
     builder.addWay([WEST, EAST], { ...STREET, tunnel: 'yes' });
     addSquare(CENTER, 50, { building: 'yes' });
