@@ -20,7 +20,6 @@ it('leads from an empty database to a published town', async () => {
   const { page, fetchJson } = await openConsole('/');
 
   await fillField(page, 'Name of the town', 'Testford');
-  await chooseOption(page, 'Time zone', 'berlin');
   await page.getByLabel('Country', { exact: true }).selectOption('Germany');
   await clickButton(page, 'Save and continue');
   await dropFile(page, 'testford.osm', builder.toXml());
@@ -49,6 +48,32 @@ it('imports a spreadsheet with a corrected column', async () => {
 
   expect((await fetchJson('/content')).places).toMatchObject([
     { name: 'Old Mill', description: 'Grinds flour', categoryId: 'museum' },
+  ]);
+});
+
+it('keeps a corrected column after a connection failure', async () => {
+  const { page } = await openConsole('/import');
+  await dropFile(page, 'places.csv', 'Name;Lat;Lon;Extra\nOld Mill;49,41;8,71;Grinds flour');
+  await page.getByLabel('Extra').waitFor();
+  await page.route('**/import/preview?*', (route) => route.abort(), { times: 1 });
+
+  await page.getByLabel('Extra').selectOption('Description');
+  await clickButton(page, 'Try again');
+
+  expect(await page.getByLabel('Extra').inputValue()).toBe('description');
+});
+
+it('adds a new café to the shopping guide', async () => {
+  const { page, fetchJson } = await openConsole('/places/new');
+
+  await fillField(page, 'Latitude', '49,41');
+  await fillField(page, 'Longitude', '8,71');
+  await chooseOption(page, 'Category', 'Café');
+  await clickButton(page, 'Save and publish');
+  await waitForText(page, 'Saved and published.');
+
+  expect((await fetchJson('/content')).places).toMatchObject([
+    { categoryId: 'cafe', isBusiness: true },
   ]);
 });
 

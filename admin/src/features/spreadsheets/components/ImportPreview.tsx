@@ -2,16 +2,20 @@ import type { PlaceImportOptions } from '@lookabout/domain';
 import { Button, Group, Paper, Text } from '@mantine/core';
 import { mdiFileTableOutline } from '@mdi/js';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
 import { useState, type ReactElement } from 'react';
 import { Icon } from '@/components/Icon';
 import { QueryState } from '@/components/QueryState';
 import { useUnsavedChanges } from '@/hooks/use-unsaved-changes';
+import { hasStatus } from '@/services/api-client';
 import { applyImport, previewImport } from '../services/import.api';
 import { ColumnSection } from './ColumnSection';
 import { FileIssues } from './FileIssues';
 import { ImportBar } from './ImportBar';
 import { ImportResult } from './ImportResult';
 import { RowSection } from './RowSection';
+
+const REFUSAL_STATUSES = [HttpStatusCode.BadRequest, HttpStatusCode.PayloadTooLarge];
 
 export function ImportPreview({
   file,
@@ -31,6 +35,8 @@ export function ImportPreview({
   });
   const importMutation = useMutation({ mutationFn: () => applyImport(file, options) });
   useUnsavedChanges(() => options.mapping !== undefined && !importMutation.isSuccess);
+  // After any other failure, a retry keeps the corrected columns.
+  const isFileRefused = REFUSAL_STATUSES.some((status) => hasStatus(previewQuery.error, status));
 
   if (importMutation.data) return <ImportResult report={importMutation.data} onClose={onClose} />;
   return (
@@ -49,7 +55,7 @@ export function ImportPreview({
       <QueryState
         query={previewQuery}
         errorTitle="This file could not be read"
-        errorAction={<Button onClick={onClose}>Start again</Button>}
+        errorAction={isFileRefused ? <Button onClick={onClose}>Start again</Button> : null}
       >
         {(report) => (
           <>
