@@ -1,6 +1,6 @@
 import type { Database } from '@lookabout/backend/src/core/database';
 import { buildPng } from '@lookabout/backend/test/photo-builder';
-import { storeTown } from '@lookabout/backend/test/store-content';
+import { storeImage, storeTown } from '@lookabout/backend/test/store-content';
 import { storePlaces } from '@lookabout/backend/test/store-places';
 import { buildSchedule } from '@lookabout/domain/test';
 import { expect, it } from 'vitest';
@@ -60,6 +60,38 @@ it('publishes new hours and a photo to the web page, the GeoJSON and the app', a
     weekly_hours: 'Mo 09:00-21:30',
     photos: [{ caption: 'The terrace' }],
   });
+});
+
+it('makes a dragged photo the cover', async () => {
+  const { page, fetchJson } = await openConsole('/places/edit/linden', async (database) => {
+    await storePlaces(database, CAFE);
+    await storeImage(database, { id: 'front', placeId: 'linden', sortOrder: 0 });
+    await storeImage(database, { id: 'terrace', placeId: 'linden', sortOrder: 1 });
+  });
+  const saveResponse = page.waitForResponse('**/photo-order');
+
+  await page.getByLabel('Drag photo 2').press('Space');
+  await page.keyboard.press('ArrowUp');
+  await waitForText(page, 'to position 1');
+  await page.keyboard.press('Space');
+  await saveResponse;
+
+  expect((await fetchJson('/content')).places[0].imageIds).toEqual(['terrace', 'front']);
+});
+
+it('replaces a newer edit of the town only after showing it', async () => {
+  const { page, backend, fetchJson } = await openConsole('/town', (database) =>
+    storeTown(database),
+  );
+  await fillField(page, 'Name of the town', 'Newford');
+  await storeTown(backend.database, { name: 'Oldford' });
+
+  await page.keyboard.press('Enter');
+  await waitForText(page, 'Someone else changed this to “Oldford”');
+  await page.keyboard.press('Enter');
+  await waitForText(page, 'Saved and published.');
+
+  expect((await fetchJson('/content')).town.name).toBe('Newford');
 });
 
 it('shows a newer edit by someone else, and saves both edits', async () => {
