@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 
-export const DEV_DIRECTORY = import.meta.dirname;
+const DEV_DIRECTORY = import.meta.dirname;
 export const ROOT_DIRECTORY = resolve(DEV_DIRECTORY, '..');
 /** Holds generated files, which Git ignores. */
 export const OUTPUT_DIRECTORY = resolve(DEV_DIRECTORY, 'output');

@@ -19,6 +19,7 @@ export * from './schemas/admin';
 export * from './schemas/content';
 export * from './schemas/feedback';
 export * from './schemas/place-import';
+export * from './schemas/place-input';
 export * from './search/normalize-search-text';
 export * from './search/place-search';
 export * from './search/spelling-suggestions';

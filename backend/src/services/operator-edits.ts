@@ -20,7 +20,7 @@ const EDITABLE_FIELD_GROUPS = [
   [...HOURS_FIELDS, 'hoursExpression'],
 ] as const satisfies (keyof PlaceRecord)[][];
 
-export type EditableField = (typeof EDITABLE_FIELD_GROUPS)[number][number];
+type EditableField = (typeof EDITABLE_FIELD_GROUPS)[number][number];
 export type PlaceEdit = Partial<Pick<PlaceRecord, EditableField>>;
 
 /** Applies `edit` and protects the fields that it changes against later OSM imports. */

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../schemas/content';
 import { normalizeHeading, toDegrees } from './angles';
 
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

@@ -7,7 +7,7 @@ export const longitudeSchema = z.number().min(-180).max(180);
 export const coordinateSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
 export type Coordinate = z.infer<typeof coordinateSchema>;
 
-export const boundsSchema = z.object({
+const boundsSchema = z.object({
   west: longitudeSchema,
   south: latitudeSchema,
   east: longitudeSchema,
@@ -25,7 +25,7 @@ export const closingTimeSchema = z
 export const wheelchairAccessSchema = z.enum(['yes', 'limited', 'no']);
 export type WheelchairAccess = z.infer<typeof wheelchairAccessSchema>;
 
-export const categorySchema = z.object({
+const categorySchema = z.object({
   id: z.string(),
   name: z.string(),
   icon: z.string().describe('Material Community Icons name'),
@@ -61,7 +61,7 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const openingHoursSchema = z.object({
+const openingHoursSchema = z.object({
   placeId: z.string(),
   weekday: z.int().min(1).max(7).describe('1 is Monday'),
   opens: openingTimeSchema,
@@ -70,7 +70,7 @@ export const openingHoursSchema = z.object({
 });
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
-export const specialHoursSchema = z.object({
+const specialHoursSchema = z.object({
   placeId: z.string(),
   startDate: z.iso.date(),
   endDate: z.iso.date().describe('Inclusive'),
@@ -80,7 +80,7 @@ export const specialHoursSchema = z.object({
 });
 export type SpecialHours = z.infer<typeof specialHoursSchema>;
 
-export const placeImageSchema = z.object({
+const placeImageSchema = z.object({
   id: z.string(),
   placeId: z.string(),
   url: z.string().describe('Immutable; the last path segment is the content hash'),
@@ -94,10 +94,10 @@ export const placeImageSchema = z.object({
 });
 export type PlaceImage = z.infer<typeof placeImageSchema>;
 
-export const utcOffsetSchema = z.object({ startsAt: z.iso.datetime(), offsetMinutes: z.int() });
+const utcOffsetSchema = z.object({ startsAt: z.iso.datetime(), offsetMinutes: z.int() });
 export type UtcOffset = z.infer<typeof utcOffsetSchema>;
 
-export const townSchema = z.object({
+const townSchema = z.object({
   name: z.string(),
   timeZone: z.string(),
   utcOffsets: z.array(utcOffsetSchema).min(1).describe('Offsets of timeZone, in ascending order'),
@@ -119,7 +119,7 @@ export type Town = z.infer<typeof townSchema>;
 /** Name of the only entry of a `graph` archive. A `tiles` archive holds `{z}/{x}/{y}.png` entries. */
 export const GRAPH_ENTRY_NAME = 'graph.bin';
 
-export const packageArchiveSchema = z.object({
+const packageArchiveSchema = z.object({
   kind: z.enum(['tiles', 'graph']),
   theme: z.enum(THEME_NAMES).nullable(),
   url: z.string(),
@@ -128,7 +128,7 @@ export const packageArchiveSchema = z.object({
 });
 export type PackageArchive = z.infer<typeof packageArchiveSchema>;
 
-export const offlinePackageSchema = z.object({ archives: z.array(packageArchiveSchema) });
+const offlinePackageSchema = z.object({ archives: z.array(packageArchiveSchema) });
 export type OfflinePackage = z.infer<typeof offlinePackageSchema>;
 
 export const contentFeedSchema = z.object({

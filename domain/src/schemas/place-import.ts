@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-export * from './place-input';
-
 export const MAX_IMPORT_SIZE_MB = 20;
 export const MAX_IMPORT_BYTE_SIZE = MAX_IMPORT_SIZE_MB * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
@@ -46,7 +44,7 @@ export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
 export const importFieldSchema = z.enum(IMPORT_FIELDS);
 
 /** The header of each field's column. Null leaves a field without a column. */
-export const columnMappingSchema = z.partialRecord(importFieldSchema, z.string().nullable());
+const columnMappingSchema = z.partialRecord(importFieldSchema, z.string().nullable());
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
 export const placeImportOptionsSchema = z.object({
@@ -55,36 +53,35 @@ export const placeImportOptionsSchema = z.object({
 });
 export type PlaceImportOptions = z.infer<typeof placeImportOptionsSchema>;
 
-const rowNumberSchema = z.int().describe('Spreadsheet row, or GeoJSON feature, counted from 1');
+export interface ImportIssue {
+  /** Counted as in `ImportRow`. Null when the issue concerns the whole file. */
+  row: number | null;
+  field: ImportField | null;
+  message: string;
+}
 
-const importIssueSchema = z.object({
-  row: rowNumberSchema.nullable().describe('Null when the issue concerns the whole file'),
-  field: importFieldSchema.nullable(),
-  message: z.string(),
-});
-export type ImportIssue = z.infer<typeof importIssueSchema>;
+export type ImportRowStatus = 'new' | 'changed' | 'unchanged' | 'rejected';
 
-const importRowStatusSchema = z.enum(['new', 'changed', 'unchanged', 'rejected']);
-export type ImportRowStatus = z.infer<typeof importRowStatusSchema>;
-
-const importRowSchema = z.object({
-  row: rowNumberSchema,
-  status: importRowStatusSchema,
-  name: z.string(),
-  placeId: z.string().nullable().describe('Null for a rejected row'),
-  categoryId: z.string().nullable(),
-  changes: z.array(z.object({ field: importFieldSchema, before: z.string(), after: z.string() })),
-});
-export type ImportRow = z.infer<typeof importRowSchema>;
+export interface ImportRow {
+  /** The spreadsheet row or GeoJSON feature, counted from 1. */
+  row: number;
+  status: ImportRowStatus;
+  name: string;
+  /** Null for a rejected row. */
+  placeId: string | null;
+  categoryId: string | null;
+  changes: { field: ImportField; before: string; after: string }[];
+}
 
 /** What an import would do (preview) or has done (result). */
-export const placeImportReportSchema = z.object({
-  columns: z.array(z.object({ header: z.string(), sampleValues: z.array(z.string()) })),
-  mapping: columnMappingSchema.describe('The suggested mapping with the corrections applied'),
-  defaultCategoryId: z.string(),
-  counts: z.record(importRowStatusSchema, z.int()),
-  rows: z.array(importRowSchema),
-  errors: z.array(importIssueSchema).describe('Why rows are rejected'),
-  warnings: z.array(importIssueSchema),
-});
-export type PlaceImportReport = z.infer<typeof placeImportReportSchema>;
+export interface PlaceImportReport {
+  columns: { header: string; sampleValues: string[] }[];
+  /** The suggested mapping with the corrections applied. */
+  mapping: ColumnMapping;
+  defaultCategoryId: string;
+  counts: Record<ImportRowStatus, number>;
+  rows: ImportRow[];
+  /** Why rows are rejected. */
+  errors: ImportIssue[];
+  warnings: ImportIssue[];
+}

@@ -5,7 +5,7 @@ import { closingTimeSchema, openingTimeSchema, wheelchairAccessSchema } from './
 import { emailAddressSchema } from './feedback';
 
 /** In code points. */
-export const MAX_PLACE_TEXT_LENGTHS = {
+const MAX_PLACE_TEXT_LENGTHS = {
   name: 255,
   description: 10_000,
   descriptionCredit: 500,
