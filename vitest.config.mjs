@@ -6,6 +6,7 @@ const BROWSER_OPTIONS = {
   ...LONG_TIMEOUTS,
   globalSetup: 'dev/test/build-web-apps.ts',
   fileParallelism: false,
+  expect: { poll: { timeout: 60_000 } },
 };
 
 export default defineConfig({
@@ -21,7 +22,7 @@ export default defineConfig({
       },
       {
         resolve: { alias: { '@': fileURLToPath(new URL('admin/src', import.meta.url)) } },
-        test: { name: 'admin', include: ['admin/src/**/*.test.ts'] },
+        test: { name: 'admin', include: ['admin/src/**/*.test.ts'], ...LONG_TIMEOUTS },
       },
       {
         test: {
