@@ -37,6 +37,14 @@ CREATE TABLE public.feedback_messages (
     last_error text,
     sent_at timestamp with time zone
 );
+CREATE TABLE public.map_imports (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    file_name text NOT NULL,
+    content bytea,
+    bounds jsonb,
+    status jsonb NOT NULL,
+    updated_at timestamp with time zone DEFAULT now() NOT NULL
+);
 CREATE TABLE public.opening_hours (
     place_id text NOT NULL,
     weekday smallint NOT NULL,
@@ -44,11 +52,27 @@ CREATE TABLE public.opening_hours (
     closes text NOT NULL,
     note text
 );
+CREATE TABLE public.operator_sessions (
+    token_hash text NOT NULL,
+    operator_id uuid NOT NULL,
+    csrf_token text NOT NULL,
+    expires_at timestamp with time zone NOT NULL
+);
+CREATE TABLE public.operators (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    email text NOT NULL,
+    password_hash text NOT NULL
+);
 CREATE TABLE public.package_archives (
     kind text NOT NULL,
     sort_order integer NOT NULL,
     theme text,
     file_name text NOT NULL
+);
+CREATE TABLE public.password_attempts (
+    key_hash text NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at timestamp with time zone NOT NULL
 );
 CREATE TABLE public.place_images (
     id text NOT NULL,
@@ -133,6 +157,7 @@ ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextva
 INSERT INTO drizzle.__drizzle_migrations VALUES (1, 'f230ccae9a6b56a19a1122216df171b58ea62798c4ab04a8071b7909fee3f5a9', 1799389179233);
 INSERT INTO drizzle.__drizzle_migrations VALUES (2, '5d3cc5d425972978d1480bd5cff4071319035a4d4f4cea63aa08428c93722e86', 1799389414138);
 INSERT INTO drizzle.__drizzle_migrations VALUES (3, 'ecc67d2b31e5556c5ff79afb73d933c493d72d59bce245158c6f9dcaa4b64478', 1799389472978);
+INSERT INTO drizzle.__drizzle_migrations VALUES (4, '08f9c8da1f9468a02ec158428d9fc6e36b2a6b3912947231718e6beea9be4508', 1799390640206);
 INSERT INTO public.categories VALUES ('sights', 'Sights', 'castle', NULL, 1);
 INSERT INTO public.categories VALUES ('food', 'Food and drink', 'silverware-fork-knife', NULL, 2);
 INSERT INTO public.categories VALUES ('retail', 'Retail', 'shopping', NULL, 3);
@@ -145,6 +170,7 @@ INSERT INTO public.content_revisions VALUES (2, '44fda164-f930-41ed-91f7-9129831
 INSERT INTO public.content_revisions VALUES (3, '669bf395-1de7-44b5-ae2a-33c3ef008f32', '2027-01-08 06:32:34.055511+00');
 INSERT INTO public.feedback_messages VALUES ('f2a9a847-bf50-4c7c-a5e6-fc941a3de018', '91f67325-e074-46c7-88ae-99d159a6a13d', 'question', 'When does the castle open?', NULL, '2027-01-08 06:32:34.081032+00', 'sent', 1, NULL, '2027-01-08 06:32:34.098683+00');
 INSERT INTO public.opening_hours VALUES ('place-1', 1, '09:00', '18:00', NULL);
+INSERT INTO public.operators VALUES ('6dfae31a-58c6-431e-96ab-e7f3b9d969af', 'ada@town.example', '$argon2id$v=19$m=19456,t=2,p=1$gsMKjCOp2cYGDcHny4f95Q$QW00+wNFc770LtTbhzjlLlZnzBOkgpGM6VtM4CoAMeE');
 INSERT INTO public.place_images VALUES ('image-1', 'place-1', 0, 'd824c88ff812abcb7e682c6f3d52879916ee78594ad67354b6ac40235f8cc854.jpg', 'fb599e5331239501741c78d86085a913a4453b6df274207f7dbc0c0fd072d7f3.jpg', 1024, 768, NULL, NULL);
 INSERT INTO public.places VALUES ('place-2', 'museum', 'Toy Museum', '', NULL, 49.41, 8.71, '', '', '', NULL, NULL, NULL, false, NULL, '{}', NULL, true, NULL, NULL, '{}', false, 2, '2027-01-08 06:32:34.046+00');
 INSERT INTO public.places VALUES ('place-1', 'museum', 'Town Museum', '', NULL, 49.41, 8.71, '', '', '', NULL, NULL, NULL, false, NULL, '{history}', NULL, false, NULL, NULL, '{name}', false, 3, '2027-01-08 06:32:34.064+00');
@@ -152,7 +178,7 @@ INSERT INTO public.special_hours VALUES ('place-1', '2027-01-11', '2027-01-11', 
 INSERT INTO public.stored_files VALUES ('d824c88ff812abcb7e682c6f3d52879916ee78594ad67354b6ac40235f8cc854.jpg', 'image/jpeg', 13, '\x70686f746f20696d6167652d31');
 INSERT INTO public.stored_files VALUES ('fb599e5331239501741c78d86085a913a4453b6df274207f7dbc0c0fd072d7f3.jpg', 'image/jpeg', 17, '\x7468756d626e61696c20696d6167652d31');
 INSERT INTO public.towns VALUES (1, 'Testford', 'Europe/Berlin', 'DE', NULL, NULL, NULL, '', '', NULL, NULL, NULL, '', '');
-SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 3, true);
+SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 4, true);
 ALTER TABLE ONLY drizzle.__drizzle_migrations
     ADD CONSTRAINT __drizzle_migrations_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.categories
@@ -163,8 +189,18 @@ ALTER TABLE ONLY public.feedback_messages
     ADD CONSTRAINT "feedback_messages_idempotencyKey_unique" UNIQUE (idempotency_key);
 ALTER TABLE ONLY public.feedback_messages
     ADD CONSTRAINT feedback_messages_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.map_imports
+    ADD CONSTRAINT map_imports_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.operator_sessions
+    ADD CONSTRAINT operator_sessions_pkey PRIMARY KEY (token_hash);
+ALTER TABLE ONLY public.operators
+    ADD CONSTRAINT operators_email_unique UNIQUE (email);
+ALTER TABLE ONLY public.operators
+    ADD CONSTRAINT operators_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.package_archives
     ADD CONSTRAINT package_archives_kind_sort_order_pk PRIMARY KEY (kind, sort_order);
+ALTER TABLE ONLY public.password_attempts
+    ADD CONSTRAINT password_attempts_pkey PRIMARY KEY (key_hash);
 ALTER TABLE ONLY public.place_images
     ADD CONSTRAINT place_images_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.places
@@ -191,6 +227,8 @@ ALTER TABLE ONLY public.categories
     ADD CONSTRAINT categories_parent_id_categories_id_fk FOREIGN KEY (parent_id) REFERENCES public.categories(id);
 ALTER TABLE ONLY public.opening_hours
     ADD CONSTRAINT opening_hours_place_id_places_id_fk FOREIGN KEY (place_id) REFERENCES public.places(id);
+ALTER TABLE ONLY public.operator_sessions
+    ADD CONSTRAINT operator_sessions_operator_id_operators_id_fk FOREIGN KEY (operator_id) REFERENCES public.operators(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.package_archives
     ADD CONSTRAINT package_archives_file_name_stored_files_name_fk FOREIGN KEY (file_name) REFERENCES public.stored_files(name);
 ALTER TABLE ONLY public.place_images

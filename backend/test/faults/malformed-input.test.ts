@@ -1,5 +1,5 @@
 import { buildPlace } from '@lookabout/domain/test';
-import type { InjectOptions, RouteOptions } from 'fastify';
+import type { InjectOptions, LightMyRequestResponse, RouteOptions } from 'fastify';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { uploadBodySchema } from '../../src/schemas/admin-requests';
@@ -164,6 +164,12 @@ function sendRequest(
   });
 }
 
+/** A web page answers with HTML, and the error of an upload names the file. */
+function isFieldError({ schema }: RouteOptions, { statusCode, headers }: LightMyRequestResponse) {
+  const isJson = String(headers['content-type']).includes('json');
+  return statusCode === 400 && isJson && schema?.body !== uploadBodySchema;
+}
+
 describe.each(routes.filter((route) => listFields(route).length > 0))('$method $url', (route) => {
   it('reaches its handler with valid fields', async () => {
     const response = await sendRequest(route, {});
@@ -183,6 +189,15 @@ describe.each(routes.filter((route) => listFields(route).length > 0))('$method $
     const { statusCode } = await sendRequest(route, { [field]: 'before\0after' });
 
     expect(statusCode).toBe(400);
+  });
+
+  it.each(listFields(route))('names a field when it refuses a malformed %s', async (field) => {
+    for (const [description, value] of MALFORMED_VALUES) {
+      const response = await sendRequest(route, { [field]: value });
+      if (!isFieldError(route, response)) continue;
+
+      expect.soft(response.json(), description).toHaveProperty('field');
+    }
   });
 });
 

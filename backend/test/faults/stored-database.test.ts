@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, it } from 'vitest';
+import { signIn } from '../../src/services/operator-accounts';
+import { CREDENTIALS } from '../console-client';
 import { listStoredMessages } from '../feedback-helpers';
 import { setUpEmptyDatabase } from '../scoped-fixtures';
 import { startTestServer } from '../test-server';
@@ -22,6 +24,12 @@ it('serves the content of a database of version 1.0.0', async () => {
     openingHours: [{ weekday: 1, opens: '09:00', closes: '18:00' }],
     specialHours: [{ startDate: '2027-01-11', opens: null }],
   });
+});
+
+it('signs in an operator of a database of version 1.0.0', async () => {
+  const { database } = await startServerOnStoredDatabase();
+
+  expect(await signIn(database, CREDENTIALS, '127.0.0.1')).toHaveProperty('csrfToken');
 });
 
 it('keeps the feedback of a database of version 1.0.0', async () => {
