@@ -1,6 +1,6 @@
 import { unprojectPoint, type Bounds } from '@lookabout/domain';
 import { useMemo } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture, type TapGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { MapProps } from '@/adapters/map';
@@ -14,10 +14,10 @@ import { animateCamera } from './use-animated-camera';
 const MOMENTUM_DURATION_MS = 700;
 /** A cubic ease-out starts at 3 times its mean speed, so this continues the finger's velocity. */
 const MOMENTUM_TRAVEL_S = MOMENTUM_DURATION_MS / 1000 / 3;
-const DOUBLE_TAP_SCALE = 2;
+const TAP_SCALE = 2;
 const MAX_TAP_DISTANCE = 24;
 
-/** Pan with momentum, pinch, double tap and long press, all recognized on the UI thread. */
+/** Pan with momentum, pinch, double tap, two-finger tap and long press, all on the UI thread. */
 export function useMapGesture(
   camera: SharedValue<MercatorCamera>,
   panBounds: Bounds,
@@ -56,20 +56,24 @@ export function useMapGesture(
         camera.set(scaleCamera(camera.get(), scaleChange, offset, maxZoom));
       });
 
-    const doubleTap = Gesture.Tap()
-      .withTestId('map-double-tap')
-      .numberOfTaps(2)
-      .maxDistance(MAX_TAP_DISTANCE)
-      .onStart(({ x, y }) => {
+    const createZoomTap = (scale: number): TapGesture =>
+      Gesture.Tap().onStart(({ x, y }) => {
         scheduleOnRN(onUserGesture);
-        const target = scaleCamera(camera.get(), DOUBLE_TAP_SCALE, getCenterOffset(x, y), maxZoom);
+        const target = scaleCamera(camera.get(), scale, getCenterOffset(x, y), maxZoom);
         animateCamera(camera, target, MOTION_DURATION_MS);
       });
+    const doubleTap = createZoomTap(TAP_SCALE)
+      .withTestId('map-double-tap')
+      .numberOfTaps(2)
+      .maxDistance(MAX_TAP_DISTANCE);
+    const twoFingerTap = createZoomTap(1 / TAP_SCALE)
+      .withTestId('map-two-finger-tap')
+      .minPointers(2);
 
     const longPress = Gesture.LongPress()
       .withTestId('map-long-press')
       .onStart(({ x, y }) => scheduleOnRN(reportLongPress, camera.get(), getCenterOffset(x, y)));
 
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), doubleTap, longPress);
+    return Gesture.Race(Gesture.Simultaneous(pan, pinch), doubleTap, twoFingerTap, longPress);
   }, [camera, panBounds, size, maxZoom, isMotionReduced, onUserGesture, onLongPress]);
 }

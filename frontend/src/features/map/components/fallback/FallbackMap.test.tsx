@@ -97,6 +97,14 @@ describe('FallbackMap', () => {
     expect(onCameraChange).toHaveBeenLastCalledWith({ center: matchCoordinateAt(50), zoom: 17 });
   });
 
+  it('zooms out around a two-finger tap', async () => {
+    const { onCameraChange } = renderMap();
+
+    await performGesture('map-two-finger-tap', [OFF_CENTER_PRESS]);
+
+    expect(onCameraChange).toHaveBeenLastCalledWith({ center: matchCoordinateAt(-100), zoom: 15 });
+  });
+
   it('reports the coordinate of a long press', async () => {
     const { onLongPress } = renderMap();
 
