@@ -1,14 +1,17 @@
 import type { Coordinate } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { SHAPE } from '@/constants/theme';
 import {
   useLocationAction,
   useLocationStatus,
   useUserPosition,
   type LocationStatus,
 } from '@/features/location';
+import { createStylesHook } from '@/hooks/create-styles-hook';
 
 const ICONS: Record<LocationStatus, IconName> = {
   notAsked: 'crosshairs',
@@ -24,16 +27,24 @@ export function LocateButton({
 }: {
   onLocate: (position: Coordinate) => void;
 }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const status = useLocationStatus();
   const position = useUserPosition();
   const locationAction = useLocationAction();
   return (
-    <IconButton
-      icon={ICONS[status]}
-      label={t('map.locate')}
-      disabled={status === 'waiting'}
-      onPress={position ? () => onLocate(position) : locationAction.onPress}
-    />
+    <View style={styles.background}>
+      <IconButton
+        icon={ICONS[status]}
+        label={t('map.locate')}
+        disabled={status === 'waiting'}
+        onPress={position ? () => onLocate(position) : locationAction.onPress}
+      />
+    </View>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  // A disabled button is translucent, and the map would show through it.
+  background: { borderRadius: SHAPE.radius, backgroundColor: colors.surface },
+}));
