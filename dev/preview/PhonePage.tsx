@@ -4,6 +4,7 @@ import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-a
 import { App } from '@/app/App';
 import { useSimulatedMovement } from '../simulator/use-simulated-movement';
 import { createPreviewAdapters } from '../stand-ins';
+import { SingleTabGate } from './SingleTabGate';
 import { SystemBars } from './SystemBars';
 import { useSyncAttribute } from './use-sync-attribute';
 
@@ -22,7 +23,9 @@ export function PhonePage(): ReactElement {
   return (
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>
-        <App createAdapters={createPreviewAdapters} />
+        <SingleTabGate>
+          <App createAdapters={createPreviewAdapters} />
+        </SingleTabGate>
         <SystemBars />
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>

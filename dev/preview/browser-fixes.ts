@@ -1,3 +1,6 @@
+import { startDragScrolling } from './drag-scrolling';
+import { enableWheelZoom } from './wheel-zoom';
+
 const DEEP_LINK_PATH_PREFIX = '/places/';
 const MAX_TAP_DISTANCE_PX = 10;
 
@@ -16,11 +19,13 @@ function suppressClickAfterDrag(): void {
   document.addEventListener('click', filterClick, { capture: true });
 }
 
-/** Removes browser behaviour that a phone does not have. preview.css does the same for styles. */
+/** Makes a browser and its mouse behave like a phone. preview.css does the same for styles. */
 export function applyBrowserFixes(): void {
   // Dragging an image would interrupt a swipe or a pan.
   document.addEventListener('dragstart', (event) => event.preventDefault());
   suppressClickAfterDrag();
+  document.addEventListener('mousedown', startDragScrolling, { capture: true });
+  enableWheelZoom();
 
   // React Navigation writes each route's name to the title.
   const { title } = document;
