@@ -17,7 +17,9 @@ RUN npm run build
 
 FROM manifests
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=4000
-RUN npm ci --workspace backend --workspace domain --omit=dev --ignore-scripts && npm cache clean --force
+# Without --legacy-peer-deps, Drizzle's optional peer expo-sqlite would add Expo and React Native.
+RUN npm ci --workspace backend --workspace domain --omit=dev --legacy-peer-deps --ignore-scripts \
+  && npm cache clean --force
 COPY tsconfig.json tsconfig.base.json ./
 COPY domain domain
 COPY design design
