@@ -46,16 +46,21 @@ export function layoutMarkers(
   rowLimits: RowLimits,
 ): Marker[] {
   const radiusBounds = expandBounds(computeBounds([origin]), radiusM);
-  const markers: Marker[] = [];
+  const markers: Omit<Marker, 'row'>[] = [];
   for (const place of places) {
     if (!containsCoordinate(radiusBounds, place)) continue;
     const distanceM = computeDistanceM(origin, place);
     if (distanceM > radiusM) continue;
-    markers.push({ place, distanceM, bearingDeg: computeBearingDeg(origin, place), row: null });
+    markers.push({ place, distanceM, bearingDeg: computeBearingDeg(origin, place) });
   }
   markers.sort((a, b) => a.distanceM - b.distanceM);
 
   const allocateRow = createRowAllocator(rowLimits);
-  for (const marker of markers) marker.row = allocateRow(marker.bearingDeg);
-  return markers;
+  // Allocated in sorted order, the markers of a large town are faster to scan for each sample.
+  return markers.map(({ place, distanceM, bearingDeg }) => ({
+    place,
+    distanceM,
+    bearingDeg,
+    row: allocateRow(bearingDeg),
+  }));
 }
