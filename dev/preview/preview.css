@@ -26,12 +26,17 @@ body {
 [role='radiogroup'],
 [role='searchbox'],
 [aria-live] [role='heading'],
-[style*='Jersey25'] {
+[aria-live][dir]:not([role='alert']),
+[aria-valuetext],
+[role='heading'][style*='font-size: 27px'],
+[style*='Jersey25'],
+[style*='Jersey25'] + [role='button'] {
   text-size-adjust: min(var(--text-scale, 100%), 130%);
 }
 
 [role='contentinfo'],
 [data-testid='base-map'] ~ *,
+[aria-hidden] + [role='heading'][style*='Jersey25'],
 [style*='material-community'] {
   text-size-adjust: 100%;
 }
