@@ -5,7 +5,7 @@ export const API_BASE_PATH = '/admin/api';
 const REQUEST_TIMEOUT_MS = 60_000;
 
 /** `message` is in the operator's words. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(
     message: string,
     readonly status?: HttpStatusCode,

@@ -1,7 +1,6 @@
+import { MAX_QUERY_LENGTH } from '@lookabout/domain';
 import { z } from 'zod';
 import { SHOPPING_PATH, TOWN_PATH } from './paths';
-
-export const MAX_QUERY_LENGTH = 200;
 
 export const listQuerySchema = z.object({
   q: z.string().trim().max(MAX_QUERY_LENGTH).default(''),

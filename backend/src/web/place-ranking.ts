@@ -5,6 +5,7 @@ import {
   expandBounds,
   groupBy,
   normalizeSearchText,
+  sortByDistance,
   type Catalog,
   type CatalogPlace,
   type CategoryNode,
@@ -77,10 +78,8 @@ export function buildCategorySections(
 /** Returns the named places around `origin`, nearest first. */
 export function listNearbyPlaces({ places }: Catalog, origin: CatalogPlace): CatalogPlace[] {
   const bounds = expandBounds(computeBounds([origin]), NEARBY_MARGIN_M);
-  return places
-    .filter((place) => containsCoordinate(bounds, place) && place !== origin && place.name !== '')
-    .map((place) => ({ place, distanceM: computeDistanceM(origin, place) }))
-    .sort((a, b) => a.distanceM - b.distanceM)
-    .slice(0, NEARBY_PLACE_COUNT)
-    .map(({ place }) => place);
+  const candidates = places.filter(
+    (place) => containsCoordinate(bounds, place) && place !== origin && place.name !== '',
+  );
+  return sortByDistance(candidates, origin).slice(0, NEARBY_PLACE_COUNT);
 }

@@ -1,6 +1,7 @@
+import { MAX_QUERY_LENGTH } from '@lookabout/domain';
 import { mdiMagnify } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { getListPath, MAX_QUERY_LENGTH, type ListSelection } from '../list-selection';
+import { getListPath, type ListSelection } from '../list-selection';
 import { useGuide, useMessages } from '../page-context';
 import { Icon } from './Icon';
 
