@@ -1,7 +1,6 @@
-import { projectCoordinate } from '@lookabout/domain';
+import { projectCoordinate, sortByDistance } from '@lookabout/domain';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useSharedFilter, type CatalogPlace } from '@/features/places';
-import { sortByDistance } from '../services/place-ranking';
 import { computePaddedViewport, computeViewportBox, containsPoint } from '../services/viewport';
 import type { MapPadding, MapViewport, TownMapHandle } from '../types';
 

@@ -1,14 +1,14 @@
 import {
-  computeDistanceM,
   groupBy,
   normalizeSearchText,
+  SIGHTS_CATEGORY_ID,
+  sortByDistance,
   type Coordinate,
   type SearchEntry,
 } from '@lookabout/domain';
 import type { CatalogPlace } from '@/features/places';
 import type { Cluster } from './clustering';
 
-const SIGHTS_CATEGORY_ID = 'sights';
 /** These stand out also in a guide without photos. */
 const MAIN_SIGHT_CATEGORY_IDS = new Set(['castle', 'church', 'landmark', 'museum']);
 /** Fewer places than this are better described by a category's icon than by their count. */
@@ -37,13 +37,6 @@ export function rankPlaces(places: CatalogPlace[], selectedPlace?: CatalogPlace)
     .sort(([prominenceA], [prominenceB]) => prominenceB - prominenceA)
     .flatMap(([, group]) => group);
   return selectedPlace ? [selectedPlace, ...rankedPlaces] : rankedPlaces;
-}
-
-export function sortByDistance(places: CatalogPlace[], origin: Coordinate): CatalogPlace[] {
-  return places
-    .map((place) => ({ place, distanceM: computeDistanceM(origin, place) }))
-    .sort((a, b) => a.distanceM - b.distanceM)
-    .map(({ place }) => place);
 }
 
 /** Prominent places whose name contains `query`, other such places, the rest; each nearest first. */
