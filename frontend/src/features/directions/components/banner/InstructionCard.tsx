@@ -19,7 +19,7 @@ interface InstructionCardProps extends PropsWithChildren {
   title: string;
   message?: string;
   trailingIcon?: IconName;
-  /** On a small screen, it takes the space of `icon`. */
+  /** Hides `icon`, so that the texts keep their width. */
   trailingButton?: ReactElement;
 }
 
@@ -37,7 +37,6 @@ export function InstructionCard({
   const { colors } = useTheme();
   const isSmallScreen = useIsSmallScreen();
   const iconSize = isSmallScreen ? LEADING_ICON_SIZES.small : LEADING_ICON_SIZES.regular;
-  const hasIconSpace = !isSmallScreen || !trailingButton;
   const isTitleLarge = message === undefined && !isSmallScreen;
   const shadowColor = tone === 'primary' ? colors.emphasisShadow : colors.cardShadow;
 
@@ -49,7 +48,7 @@ export function InstructionCard({
   return (
     <View style={[styles.card, { borderColor: colors[tone] }, createHardShadow(shadowColor)]}>
       <View style={[styles.content, isSmallScreen && styles.smallContent]}>
-        {icon && hasIconSpace && <Icon name={icon} size={iconSize} color={tone} />}
+        {icon && !trailingButton && <Icon name={icon} size={iconSize} color={tone} />}
         {!icon && (
           <ActivityIndicator
             size="large"
