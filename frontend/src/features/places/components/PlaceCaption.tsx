@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useDistanceLabel } from '../hooks/use-distance-label';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "Category · distance", or the category alone without a position. */
 export function PlaceCaption({ place }: { place: CatalogPlace }): ReactElement {
   const distanceLabel = useDistanceLabel(place);
@@ -14,7 +16,7 @@ export function PlaceCaption({ place }: { place: CatalogPlace }): ReactElement {
         <>
           {' · '}
           <AppText variant="smallStrong" color="primary">
-            {distanceLabel}
+            {distanceLabel.replace(' ', NO_BREAK_SPACE)}
           </AppText>
         </>
       )}
