@@ -5,7 +5,7 @@ import type { Marker, ViewPose } from '@/features/camera/types';
 
 const CATEGORY_TREE = buildCategoryTree(BUILT_IN_CATEGORIES);
 
-export const PHONE_VIEWPORT: Viewport = {
+const PHONE_VIEWPORT: Viewport = {
   width: 390,
   height: 752,
   freeTop: 100,

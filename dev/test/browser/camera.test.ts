@@ -2,8 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { VIEWPORTS, type PhoneOptions } from '../../browser/phone';
 import { openPhone } from '../browser-fixtures';
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 async function locateLabels(options?: PhoneOptions) {
   const phone = await openPhone(options);
   await phone.openTab('Camera');
@@ -17,7 +15,7 @@ describe('Camera at the start position', () => {
     const labels = await locateLabels();
 
     await expect
-      .poll(() => labels.allInnerTexts(), POLL_OPTIONS)
+      .poll(() => labels.allInnerTexts())
       .toEqual(
         [
           'Withenford Market',

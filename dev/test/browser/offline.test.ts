@@ -3,7 +3,6 @@ import { expect, it } from 'vitest';
 import { openMoreRow, openPlace, sendMessage } from '../../browser/phone-actions';
 import { openPhone, setUpBackend } from '../browser-fixtures';
 
-const POLL_OPTIONS = { timeout: 60_000 };
 const MAX_THUMBNAIL_WIDTH_PX = 400;
 
 it('acceptance check 3: offline, a place shows its text, cached photo and hours, with Call and Website disabled', async () => {
@@ -16,7 +15,7 @@ it('acceptance check 3: offline, a place shows its text, cached photo and hours,
 
   const photo = page.getByLabel('Photos').locator('img').last();
   await expect
-    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth), POLL_OPTIONS)
+    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(MAX_THUMBNAIL_WIDTH_PX);
   expect(await page.getByText('Begun in 1138').isVisible()).toBe(true);
   expect(await page.getByText('Friday · today').isVisible()).toBe(true);
@@ -36,6 +35,6 @@ it('acceptance check 11: feedback written offline is sent on reconnect, and arri
 
   await phone.page.getByText('Sent', { exact: true }).waitFor();
   await expect
-    .poll(() => backend.receivedMails.map((mail) => mail.text), POLL_OPTIONS)
+    .poll(() => backend.receivedMails.map((mail) => mail.text))
     .toEqual([expect.stringContaining('When is the market?')]);
 });

@@ -6,7 +6,6 @@ import { openPlace, pressChip } from '../../browser/phone-actions';
 import { VIEWPORTS } from '../../browser/phone';
 import { openPhone } from '../browser-fixtures';
 
-const POLL_OPTIONS = { timeout: 30_000 };
 const FRAME_DURATION_S = 0.016;
 const SWIPE_EVENTS = [
   { type: 'mousePressed', x: 320 },
@@ -34,9 +33,7 @@ it('shows the next photo after a swipe across the gallery', async () => {
 
   await swipeGalleryLeft(phone.page);
 
-  await expect
-    .poll(() => phone.page.getByLabel('Photos').innerText(), POLL_OPTIONS)
-    .toContain('2 / 4');
+  await expect.poll(() => phone.page.getByLabel('Photos').innerText()).toContain('2 / 4');
 });
 
 it('scrolls a chip that was selected on another tab into view', async () => {
@@ -49,7 +46,7 @@ it('scrolls a chip that was selected on another tab into view', async () => {
 
   const chip = phone.page.getByRole('checkbox', { name: 'Infrastructure' });
   await expect
-    .poll(() => chip.evaluate((element) => element.getBoundingClientRect().right), POLL_OPTIONS)
+    .poll(() => chip.evaluate((element) => element.getBoundingClientRect().right))
     .toBeLessThan(VIEWPORTS.medium.width);
 });
 

@@ -17,7 +17,7 @@ it('acceptance check 6: facing a place within 30° and 1 km, Camera shows its ma
   expect(screen.getByText('Still grinds flour.')).toBeVisible();
 });
 
-it('acceptance check 7: without a compass, Camera shows the unavailable message with Map and List buttons', async () => {
+it('acceptance check 7: without a compass, Camera says that it is unavailable and offers Map and List', async () => {
   await renderApp({ hasCompass: false, tab: 'Camera' });
 
   expect(screen.getByText('Camera view not available on this device')).toBeVisible();

@@ -79,5 +79,3 @@ export function createFakeContentApi(initialContent: Partial<ContentFeed> = {}) 
     },
   };
 }
-
-export type FakeContentApi = ReturnType<typeof createFakeContentApi>;

@@ -11,7 +11,6 @@ const EXTRACT_PATH = getSampleDataPath('towns/heidelberg.osm.pbf');
 const DESCRIPTIONS_PATH = getSampleDataPath('descriptions/heidelberg-places-en.csv');
 const OLD_BRIDGE = { lat: 49.4141, lon: 8.7095 };
 const TILE_WIDTH_PX = 512;
-const POLL_OPTIONS = { timeout: 30_000 };
 const WALK_TIMEOUT_MS = 400_000;
 
 let apiUrl: string;
@@ -53,7 +52,7 @@ describe.skipIf(!HAS_SAMPLE_DATA)(
 
       const tile = page.getByTestId('map-tile').locator('img').filter({ visible: true }).last();
       await expect
-        .poll(() => tile.evaluate((image: HTMLImageElement) => image.naturalWidth), POLL_OPTIONS)
+        .poll(() => tile.evaluate((image: HTMLImageElement) => image.naturalWidth))
         .toBe(TILE_WIDTH_PX);
 
       await phone.updateSimulator({ movement: 'route' });

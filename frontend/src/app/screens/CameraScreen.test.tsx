@@ -280,7 +280,7 @@ describe('hints', () => {
     expect(screen.getByText(hint)).toBeVisible();
   });
 
-  it('offer the radius that reaches the nearest place', async () => {
+  it('offer to widen the radius up to the nearest place', async () => {
     await renderCamera([buildNearbyPlace('Old Mill', { distanceM: 1420 })]);
 
     await pressControl('Widen to 1.5 km');

@@ -1,7 +1,6 @@
 /** The angle that the picture's width spans. */
 export const FIELD_OF_VIEW_DEG = 60;
 export const MAX_MARKER_COUNT = 25;
-export const SIGHTS_CATEGORY_ID = 'sights';
 export const RADIUS_STEP_M = 100;
 
 /** Clockwise from north. */

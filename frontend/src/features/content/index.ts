@@ -6,4 +6,4 @@ export { getImageFile } from './services/image-file';
 export { loadContent } from './services/load-content';
 export { toPhoneDateTime } from './services/phone-time';
 export { useContent, useImageCache } from './store';
-export type { Content, ImageFile } from './types';
+export type { ImageFile } from './types';

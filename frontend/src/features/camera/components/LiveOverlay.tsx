@@ -1,3 +1,4 @@
+import { SIGHTS_CATEGORY_ID } from '@lookabout/domain';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflinePill } from '@/components/OfflinePill';
@@ -16,7 +17,6 @@ import {
   useSharedFilter,
 } from '@/features/places';
 import { updateSettings, useSettings } from '@/features/settings';
-import { SIGHTS_CATEGORY_ID } from '../constants';
 import { useCameraPose } from '../hooks/use-orientation';
 import { useOverlayMetrics } from '../hooks/use-overlay-metrics';
 import { useLiveOverlayStatus } from '../store';

@@ -1,11 +1,10 @@
-import { computeBearingDeg, type Coordinate } from '@lookabout/domain';
+import { computeBearingDeg, SIGHTS_CATEGORY_ID, type Coordinate } from '@lookabout/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS } from '@/constants/theme';
 import { useCatalog, type CatalogPlace } from '@/features/places';
 import { useSettings } from '@/features/settings';
-import { SIGHTS_CATEGORY_ID } from '../../constants';
 import { useOverlayMetrics } from '../../hooks/use-overlay-metrics';
 import { findNearestPlace } from '../../services/find-nearest-place';
 import { computeBaselineY } from '../../services/overlay-geometry';
