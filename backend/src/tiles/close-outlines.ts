@@ -1,7 +1,6 @@
-import { unprojectPoint, type MercatorPoint } from '@lookabout/domain';
+import { interpolatePoint, unprojectPoint, type MercatorPoint } from '@lookabout/domain';
 import { isInsideRings } from '../osm/geometry';
 import { computeBox, getBoxCenter, getBoxCorners, mergeBoxes, type Box } from './boxes';
-import { interpolatePoint } from './polyline';
 import type { StreetCoverage } from './street-coverage';
 
 // An extract cuts large outlines into open chains. These functions extend both ends of each chain

@@ -1,12 +1,4 @@
-import type { MercatorPoint } from '@lookabout/domain';
-
-export function interpolatePoint(
-  from: MercatorPoint,
-  to: MercatorPoint,
-  fraction: number,
-): MercatorPoint {
-  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
-}
+import { interpolatePoint, type MercatorPoint } from '@lookabout/domain';
 
 /** A line of at least two points that is addressed by the distance from its start. */
 export class Polyline {
