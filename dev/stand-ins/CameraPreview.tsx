@@ -1,7 +1,7 @@
 import { normalizeHeading } from '@lookabout/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { CameraPreviewProps } from '@/adapters/camera';
-import { drawPanoramaSvg } from '../sample-town/panorama';
+import { drawPanoramaSvg } from '../sample-town/panorama/draw-panorama';
 import { useSimulator } from '../simulator/store';
 
 const FIELD_OF_VIEW_DEG = 60;

@@ -12,7 +12,7 @@ export const previewNetwork: NetworkAdapter = {
 };
 
 /** Returns `message`, a request or a response, unless the simulated phone is offline. */
-export function requireConnection<Message>(message: Message): Message {
+function requireConnection<Message>(message: Message): Message {
   if (useSimulator.getState().connection === 'offline') {
     throw new AxiosError('The simulated connection is "offline".', AxiosError.ERR_NETWORK);
   }

@@ -2,7 +2,6 @@ import type { Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 import { openPhone } from '../browser-fixtures';
 
-const POLL_OPTIONS = { timeout: 30_000 };
 const DRAG_OPTIONS = { steps: 10 };
 
 function getCastlePin(page: Page) {
@@ -22,7 +21,7 @@ describe('Map', () => {
     await page.mouse.down();
     await page.mouse.move(startX - 100, 300, DRAG_OPTIONS);
 
-    await expect.poll(() => getCastleX(page), POLL_OPTIONS).toBeLessThan(startX - 80);
+    await expect.poll(() => getCastleX(page)).toBeLessThan(startX - 80);
   });
 
   it('closes the card of a pin with a swipe down', async () => {
@@ -35,7 +34,7 @@ describe('Map', () => {
     await page.mouse.move(200, 800, DRAG_OPTIONS);
     await page.mouse.up();
 
-    await expect.poll(() => handle.count(), POLL_OPTIONS).toBe(0);
+    await expect.poll(() => handle.count()).toBe(0);
   });
 
   it('keeps the card through a visit to Place detail', async () => {
@@ -61,7 +60,7 @@ describe('Map', () => {
     await lookAroundButton.click();
 
     const heading = page.getByRole('heading', { name: /Look around/ });
-    await expect.poll(() => heading.count(), POLL_OPTIONS).toBe(1);
+    await expect.poll(() => heading.count()).toBe(1);
   });
 
   it('draws the stored tiles after a restart without a connection', async () => {
@@ -73,6 +72,6 @@ describe('Map', () => {
     const tiles = phone.page.locator('img[src*="/16/"]');
     const getWidths = () =>
       tiles.evaluateAll((images: HTMLImageElement[]) => images.map((image) => image.naturalWidth));
-    await expect.poll(getWidths, POLL_OPTIONS).toContain(512);
+    await expect.poll(getWidths).toContain(512);
   });
 });

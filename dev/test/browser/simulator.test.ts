@@ -4,7 +4,6 @@ import { openPhone, setUpBrowser } from '../browser-fixtures';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 const LAUNCH_OPTIONS = { timeout: 180_000 };
-const POLL_OPTIONS = { timeout: 30_000 };
 
 async function openSimulator() {
   const options = { ...inject('previewUrls'), viewport: DESKTOP_VIEWPORT };
@@ -22,9 +21,7 @@ describe('simulator', () => {
 
     await panel.getByRole('radio', { name: 'Offline' }).click();
 
-    await expect
-      .poll(() => app.getByText('Offline', { exact: true }).count(), POLL_OPTIONS)
-      .toBeGreaterThan(0);
+    await expect.poll(() => app.getByText('Offline', { exact: true }).count()).toBeGreaterThan(0);
   });
 
   it('returns the app to its first launch on "Reset app data"', async () => {
@@ -46,7 +43,7 @@ describe('simulator', () => {
     await page.mouse.wheel(0, deltaY);
 
     const tiles = page.locator(`img[src*="/${level}/"]`);
-    await expect.poll(() => tiles.count(), POLL_OPTIONS).toBeGreaterThan(0);
+    await expect.poll(() => tiles.count()).toBeGreaterThan(0);
   });
 
   it('scrolls the chips with a mouse drag', async () => {
@@ -68,7 +65,7 @@ describe('simulator', () => {
 
     await page.keyboard.press('Escape');
 
-    await expect.poll(() => closeButton.count(), POLL_OPTIONS).toBe(0);
+    await expect.poll(() => closeButton.count()).toBe(0);
   });
 
   it('starts the app in a second tab once the first is closed', async () => {
@@ -95,7 +92,7 @@ describe('simulator', () => {
 
     const thumbnail = phone.page.getByRole('button').locator('img').last();
     await expect
-      .poll(() => thumbnail.evaluate((image: HTMLImageElement) => image.naturalWidth), POLL_OPTIONS)
+      .poll(() => thumbnail.evaluate((image: HTMLImageElement) => image.naturalWidth))
       .toBeGreaterThan(0);
   });
 });

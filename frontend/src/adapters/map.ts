@@ -23,7 +23,7 @@ export interface MapSize {
 }
 
 /** A box below a marker, at least as wide as its text. A press on it is a press on the marker. */
-export interface MarkerCaption extends MapSize {
+interface MarkerCaption extends MapSize {
   /** Distance from the marker's centre down to the box. */
   offsetY: number;
   content: ReactElement;

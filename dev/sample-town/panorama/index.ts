@@ -1,2 +1,0 @@
-export { PANORAMA_HEIGHT, PANORAMA_UNITS_PER_DEGREE, PANORAMA_WIDTH } from './projection';
-export { drawPanoramaSvg } from './draw-panorama';
