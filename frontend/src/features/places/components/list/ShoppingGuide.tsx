@@ -1,4 +1,4 @@
-import { listBusinessCategories, type CatalogPlace } from '@lookabout/domain';
+import { listBusinessCategories } from '@lookabout/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
