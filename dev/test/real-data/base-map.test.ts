@@ -7,6 +7,7 @@ import { getTileAddress, readTileColor } from '../../../backend/test/tile-helper
 import { getSampleDataPath, HAS_SAMPLE_DATA, HEIDELBERG_CENTRE_BOUNDS } from '../../sample-data';
 
 const ZOOMS = [12, 13, 14, 15, 16, 17];
+/** No label covers a sample at any zoom. */
 const AREAS = [
   {
     title: 'Monaco',
@@ -24,7 +25,7 @@ const AREAS = [
     fileName: 'heidelberg.osm.pbf',
     bounds: HEIDELBERG_CENTRE_BOUNDS,
     samples: [
-      { name: 'the Neckar', role: 'water', lat: 49.4135, lon: 8.7045 },
+      { name: 'the Neckar', role: 'water', lat: 49.4146, lon: 8.7125 },
       { name: 'the Heiligenberg', role: 'wood', lat: 49.4235, lon: 8.7155 },
     ],
   },
