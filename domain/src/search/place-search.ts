@@ -42,21 +42,20 @@ export function buildSearchIndex<Item extends SearchablePlace>(
     return normalizedText;
   };
 
-  const entries = places.map((place) => {
-    const title = normalizeOnce(place.title);
+  const sortedPlaces = places
+    .map((place) => ({ place, title: normalizeOnce(place.title) }))
+    .sort((a, b) => (a.title < b.title ? -1 : Number(a.title > b.title)));
+
+  // Allocated in sorted order, the texts of a large town are faster to scan for each keystroke.
+  return sortedPlaces.map(({ place, title }) => {
     // Without its inner punctuation, "H&M" is found by "hm" too.
-    const joinedTitle = normalizeOnce(place.title.replace(WORD_JOINERS, ''));
-    const address = `${normalizeOnce(place.street)} ${normalizeOnce(place.postcode)} ${normalizeOnce(place.city)}`;
-    const primaryText = `${title} ${joinedTitle} ${address}`;
-    const keywords = place.keywords.map(normalizeOnce).join(' ');
-    return {
-      place,
-      title,
-      primaryText,
-      fullText: `${primaryText} ${normalizeOnce(getCategoryText(place.categoryId))} ${keywords}`,
-    };
+    const joinedTitle = place.title.replace(WORD_JOINERS, '');
+    const primaryTexts = [place.title, joinedTitle, place.street, place.postcode, place.city];
+    const primaryText = primaryTexts.map(normalizeOnce).join(' ');
+    const otherTexts = [getCategoryText(place.categoryId), ...place.keywords];
+    const fullText = [primaryText, ...otherTexts.map(normalizeOnce)].join(' ');
+    return { place, title, primaryText, fullText };
   });
-  return entries.sort((a, b) => (a.title < b.title ? -1 : Number(a.title > b.title)));
 }
 
 /** Returns the places that contain every word of `query`, in index order. */
