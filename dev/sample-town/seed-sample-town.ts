@@ -13,15 +13,12 @@ import { writePictures } from './pictures/write-pictures';
 import { SAMPLE_TOWN } from './town';
 import { readTownData } from './town-data';
 
-/** 1.6 by 1.3 km, which includes the woods and fields around the houses. */
-const BOUNDS = { west: -2.6718, south: 52.4644, east: -2.6482, north: 52.4761 };
-
 const ignoreProgress: ProgressListener = () => undefined;
 
 /** Generates the town's extract and pictures, and imports them as an operator's files would be. */
 export async function seedSampleTown(database: Database): Promise<void> {
-  const { name, timeZone, countryCode, startPosition } = SAMPLE_TOWN;
-  const town = { name, timeZone, countryCode, region: 'England', bounds: BOUNDS };
+  const { name, timeZone, countryCode, bounds, startPosition } = SAMPLE_TOWN;
+  const town = { name, timeZone, countryCode, region: 'England', bounds };
   const { xml, places } = generateExtract(readTownData());
   const outputDirectory = await mkdtemp(join(tmpdir(), 'lookabout-sample-town-'));
   try {
