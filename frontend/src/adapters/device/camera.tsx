@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { logRejection } from '@/services/logger';
 import type { CameraAdapter, CameraPreviewProps } from '../camera';
+import { createPermissionAdapter } from './permission';
 
 function Preview({ onUnavailable }: CameraPreviewProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
@@ -26,7 +27,9 @@ function Preview({ onUnavailable }: CameraPreviewProps): ReactElement {
 }
 
 export const deviceCamera: CameraAdapter = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  ...createPermissionAdapter(
+    Camera.getCameraPermissionsAsync,
+    Camera.requestCameraPermissionsAsync,
+  ),
   Preview,
 };

@@ -2,6 +2,7 @@ import { openSettings, sendIntent } from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import type { LocationAccuracy, LocationAdapter } from '../location';
+import { createPermissionAdapter } from './permission';
 
 // `distanceInterval: 0` keeps fixes coming while the user stands still. The defaults report only
 // every 50 to 100 m, which would make a resting position stale and miss an arrival.
@@ -11,8 +12,10 @@ const WATCH_OPTIONS: Record<LocationAccuracy, Location.LocationOptions> = {
 };
 
 export const deviceLocation: LocationAdapter = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  ...createPermissionAdapter(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  ),
   hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
   openServicesSettings: () =>
     Platform.OS === 'android'
