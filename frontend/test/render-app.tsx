@@ -31,10 +31,20 @@ export async function openTab(tab: keyof TabParams) {
   await flushPendingWork();
 }
 
+function getDeepLinkUrl(placeId: string) {
+  return `${DEEP_LINK_PREFIX}places/${placeId}`;
+}
+
+/** Delivers a link to the running app's latest `url` listener. */
+export async function openDeepLink(placeId: string) {
+  const [, onUrl] = jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
+  await act(async () => onUrl?.({ url: getDeepLinkUrl(placeId) }));
+}
+
 /** Starts the app on the storage of `adapters`, under Jest's fake timers, and lets its first sync run. */
 export async function launchApp(adapters: FakeAdapters, { tab, placeId }: LaunchOptions = {}) {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
-  const launchUrl = placeId ? `${DEEP_LINK_PREFIX}places/${placeId}` : null;
+  const launchUrl = placeId ? getDeepLinkUrl(placeId) : null;
   jest.mocked(Linking.getInitialURL).mockResolvedValue(launchUrl);
 
   await renderAsync(

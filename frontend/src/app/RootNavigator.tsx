@@ -2,13 +2,11 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  type LinkingOptions,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { DEEP_LINK_PREFIX } from '@/constants/config';
 import type { StackParams } from '@/constants/navigation';
 import type { Theme } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
@@ -24,13 +22,9 @@ import { NoteEditorScreen } from './screens/NoteEditorScreen';
 import { PlaceDetailScreen } from './screens/PlaceDetailScreen';
 import { ShoppingGuideScreen } from './screens/ShoppingGuideScreen';
 import { TabNavigator } from './TabNavigator';
+import { useLinkingOptions } from './use-linking-options';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-const LINKING: LinkingOptions<StackParams> = {
-  prefixes: [DEEP_LINK_PREFIX],
-  config: { initialRouteName: 'Tabs', screens: { PlaceDetail: 'places/:placeId' } },
-};
 
 function createNavigationTheme({ name, colors }: Theme): NavigationTheme {
   const baseTheme = name === 'dark' ? DarkTheme : DefaultTheme;
@@ -41,11 +35,12 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isMotionReduced = useReducedMotion();
+  const hasContent = useHasContent();
+  const linkingOptions = useLinkingOptions(hasContent);
 
-  // The container reads the launch URL when it mounts, so a deep link survives the first download.
-  if (!useHasContent()) return <FirstLaunchScreen />;
+  if (!hasContent) return <FirstLaunchScreen />;
   return (
-    <NavigationContainer theme={navigationTheme} linking={LINKING}>
+    <NavigationContainer theme={navigationTheme} linking={linkingOptions}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >

@@ -5,7 +5,7 @@ import {
   buildSpecialHours,
 } from '@lookabout/domain/test';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushPendingWork, renderApp } from '../../../test/render-app';
+import { flushPendingWork, openDeepLink, renderApp } from '../../../test/render-app';
 import { pressControl } from '../../../test/screen-actions';
 
 const SEVEN_HOURS_MS = 7 * 3_600_000;
@@ -154,6 +154,23 @@ it('opens the place of a deep link once a failed first download succeeds', async
   const app = await renderApp({ placeId: 'place-1', connection: 'offline' });
 
   await app.network.setConnection('wifi');
+
+  expect(await screen.findByRole('heading', { name: 'Town Museum' })).toBeVisible();
+});
+
+it('opens the place of a deep link that arrives during the first launch', async () => {
+  const app = await renderApp({ connection: 'offline' });
+  await openDeepLink('place-1');
+
+  await app.network.setConnection('wifi');
+
+  expect(await screen.findByRole('heading', { name: 'Town Museum' })).toBeVisible();
+});
+
+it('opens the place of a deep link while the app is running', async () => {
+  await renderApp();
+
+  await openDeepLink('place-1');
 
   expect(await screen.findByRole('heading', { name: 'Town Museum' })).toBeVisible();
 });
