@@ -17,7 +17,7 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceQuery(statement: string): Promise<void> {
+export async function runMaintenanceQuery(statement: string): Promise<void> {
   const client = new Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {

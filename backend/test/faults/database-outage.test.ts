@@ -4,6 +4,7 @@ import { setUpDatabase } from '../scoped-fixtures';
 import { storePlaces } from '../store-places';
 import { lockTable } from '../table-lock';
 import { startTcpProxy } from '../tcp-proxy';
+import { runMaintenanceQuery } from '../test-database';
 import { startTestServer } from '../test-server';
 import { startSmtpServer } from '../test-smtp-server';
 import { waitUntil } from '../wait-until';
@@ -56,6 +57,19 @@ it('answers 503 when the connection breaks inside a transaction', async () => {
   await lock.release();
 
   expect(await status).toBe(503);
+});
+
+it('answers 503 while the database is closed to connections', async () => {
+  const { proxy, server } = await setUpProxiedServer();
+  const databaseName = new URL(proxy.url).pathname.slice(1);
+  await runMaintenanceQuery(`alter database ${databaseName} allow_connections false`);
+  // The outage closes the pooled connections.
+  proxy.startOutage();
+  await server.getStatus('/health');
+
+  proxy.endOutage();
+
+  expect(await server.getStatus('/content')).toBe(503);
 });
 
 it('serves current content after the outage', async () => {
