@@ -10,9 +10,8 @@ const STEP_DISTANCE_M = 4;
 
 function startMovement(): () => void {
   let waypoints: Coordinate[] = [];
-  const unsubscribe = useActiveRoute.subscribe(({ points }, previousRoute) => {
-    if (points !== previousRoute.points)
-      waypoints = (points ?? []).map(([lat, lon]) => ({ lat, lon }));
+  const unsubscribe = useActiveRoute.subscribe(({ routeLine }) => {
+    waypoints = routeLine ?? [];
   });
 
   const timer = setInterval(() => {

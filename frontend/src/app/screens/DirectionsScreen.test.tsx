@@ -194,11 +194,14 @@ describe('walking', () => {
 
   it('publishes the route until the trip ends', async () => {
     await openDirections();
-    expect(useActiveRoute.getState().points?.at(-1)).toEqual([CASTLE.lat, CASTLE.lon]);
+    expect(useActiveRoute.getState().routeLine?.at(-1)).toEqual({
+      lat: CASTLE.lat,
+      lon: CASTLE.lon,
+    });
 
     await pressControl('End directions');
 
-    expect(useActiveRoute.getState().points).toBeNull();
+    expect(useActiveRoute.getState().routeLine).toBeNull();
   });
 });
 

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useAdapters } from '@/contexts/adapters-context';
 import { useIsScreenActive } from '@/hooks/use-is-screen-active';
 import { getProgress } from '../services/trip-status';
-import { setActiveRoute } from '../store';
+import { useActiveRoute } from '../store';
 import type { Trip } from '../types';
 
 /** Publishes the route, keeps the screen awake during navigation, and plays a haptic on arrival. */
@@ -12,8 +12,8 @@ export function useTripEffects({ status, routeLine }: Trip): void {
   const hasArrived = status.phase === 'arrived';
 
   useEffect(() => {
-    setActiveRoute(routeLine);
-    return () => setActiveRoute(null);
+    useActiveRoute.setState({ routeLine });
+    return () => useActiveRoute.setState({ routeLine: null });
   }, [routeLine]);
 
   useEffect(() => {
