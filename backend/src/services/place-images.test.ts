@@ -27,6 +27,15 @@ async function addImage(color: string, placeId = PLACE_ID) {
   return addPlaceImage(database, placeId, { content, fileName: 'photo.png', credit: 'Ada' });
 }
 
+/** Saves a form that was opened on the first image before any edit. */
+function editFirstImage(changes) {
+  const baseFields = { caption: first.caption, credit: first.credit };
+  return updatePlaceImage(database, first.id, {
+    fields: { ...baseFields, ...changes },
+    baseFields,
+  });
+}
+
 beforeEach(async () => {
   ({ database } = await setUpDatabase());
   await storePlaces(database, { id: PLACE_ID }, { id: 'place-2' });
@@ -49,12 +58,24 @@ it('rejects an image for an unknown place', async () => {
 });
 
 it('updates the caption and keeps the credit', async () => {
-  await updatePlaceImage(database, first.id, { caption: 'The tower' });
+  await editFirstImage({ caption: 'The tower' });
 
   expect(await listPlaceImages(database, PLACE_ID)).toEqual([
     { ...first, caption: 'The tower' },
     second,
   ]);
+});
+
+it("keeps someone else's newer credit when it saves a caption", async () => {
+  await editFirstImage({ credit: 'Grace' });
+
+  expect(await editFirstImage({ caption: 'The tower' })).toMatchObject({ credit: 'Grace' });
+});
+
+it("refuses a caption over someone else's newer one", async () => {
+  await editFirstImage({ caption: 'The tower' });
+
+  await expect(editFirstImage({ caption: 'The gate' })).rejects.toThrow(ConflictError);
 });
 
 it('reorders the images', async () => {
@@ -88,7 +109,7 @@ it('keeps a file that another place still shows', async () => {
 
 it.each([
   ['an addition', () => addImage('green')],
-  ['an update', () => updatePlaceImage(database, first.id, { credit: null })],
+  ['an update', () => editFirstImage({ credit: null })],
   ['a reordering', () => reorderPlaceImages(database, PLACE_ID, [second.id, first.id])],
   ['a removal', () => removePlaceImage(database, first.id)],
 ])('puts the place into the next delta after %s', async (_, changeImages) => {

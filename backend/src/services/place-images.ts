@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import type { FormEdit, PhotoTexts } from '@lookabout/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Database, QueryExecutor } from '../core/database';
 import { ConflictError, NotFoundError } from '../core/errors';
 import { places } from '../models/place';
 import { placeImages } from '../models/place-image';
 import { writeContent, type ContentChange } from './content-transaction';
+import { applyFormEdit } from './form-edits';
 import { processPhoto, type ProcessedPhoto } from './photo-processing';
 import { markPlacesChanged } from './place-records';
 import { deleteUnreferencedFiles, storeFile } from './stored-files';
@@ -105,11 +107,13 @@ export async function addPlaceImage(
 export function updatePlaceImage(
   database: Database,
   imageId: string,
-  texts: ImageTexts,
+  edit: FormEdit<PhotoTexts>,
 ): Promise<PlaceImageRecord> {
-  return writeContent(database, async (change) =>
-    saveImageTexts(change, await getPlaceImage(change.transaction, imageId), texts),
-  );
+  return writeContent(database, async (change) => {
+    const image = await getPlaceImage(change.transaction, imageId);
+    const storedTexts = { caption: image.caption, credit: image.credit };
+    return saveImageTexts(change, image, applyFormEdit(storedTexts, edit));
+  });
 }
 
 /** `imageIds` must list each image of the place once. */

@@ -94,6 +94,25 @@ it('replaces a newer edit of the town only after showing it', async () => {
   expect((await fetchJson('/content')).town.name).toBe('Newford');
 });
 
+it('replaces a newer caption only after showing it', async () => {
+  const { page, backend, fetchJson } = await openConsole(
+    '/places/edit/linden',
+    async (database) => {
+      await storePlaces(database, CAFE);
+      await storeImage(database, { placeId: 'linden' });
+    },
+  );
+  await fillField(page, 'Caption', 'The terrace');
+  await backend.database.$client.query("update place_images set caption = 'The garden'");
+
+  await page.keyboard.press('Enter');
+  await waitForText(page, 'Someone else changed this to “The garden”');
+  await page.keyboard.press('Enter');
+  await waitForText(page, 'Caption and credit are saved.');
+
+  expect((await fetchJson('/content')).images[0].caption).toBe('The terrace');
+});
+
 it('shows a newer edit by someone else, and saves both edits', async () => {
   const { page, backend, fetchJson } = await openCafeEditor();
   await fillField(page, 'Description', 'Under the lime tree.');

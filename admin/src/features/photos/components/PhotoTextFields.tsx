@@ -3,16 +3,16 @@ import { Button, Stack, TextInput } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
-import { useApiForm } from '@/hooks/use-api-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { showSuccess } from '@/services/toasts';
 import { savePhotoTexts } from '../services/photos.api';
 
 /** Saves on Enter, and when the focus leaves both fields. */
 export function PhotoTextFields({ photo }: { photo: EditablePhoto }): ReactElement {
-  const { form, submitForm, status } = useApiForm({
+  const { form, submitForm, status } = useEditForm({
     schema: photoTextsSchema,
-    initialValues: { caption: photo.caption, credit: photo.credit },
-    saveInput: (texts) => savePhotoTexts(photo.id, texts),
+    storedRecord: { caption: photo.caption, credit: photo.credit },
+    saveEdit: (edit) => savePhotoTexts(photo.id, edit),
     onSaved: () => showSuccess('Caption and credit are saved.'),
   });
   const saveChanges = (): void => {
@@ -26,7 +26,9 @@ export function PhotoTextFields({ photo }: { photo: EditablePhoto }): ReactEleme
     <Stack
       gap="xs"
       onBlur={({ currentTarget, relatedTarget }) => {
-        if (!currentTarget.contains(relatedTarget)) saveChanges();
+        // Leaving a field that reports someone else's edit must not replace that edit.
+        const hasErrors = Object.keys(form.errors).length > 0;
+        if (!hasErrors && !currentTarget.contains(relatedTarget)) saveChanges();
       }}
     >
       <TextInput label="Caption" onKeyDown={handleKeyDown} {...form.getInputProps('caption')} />

@@ -1,4 +1,4 @@
-import type { PhotoTexts } from '@lookabout/domain';
+import type { FormEdit, PhotoTexts } from '@lookabout/domain';
 import { apiClient, uploadFile } from '@/services/api-client';
 
 export function uploadPhoto(placeId: string, file: File): Promise<void> {
@@ -9,8 +9,8 @@ export async function savePhotoOrder(placeId: string, photoIds: string[]): Promi
   await apiClient.put(`/places/${encodeURIComponent(placeId)}/photo-order`, { photoIds });
 }
 
-export async function savePhotoTexts(photoId: string, texts: PhotoTexts): Promise<void> {
-  await apiClient.put(`/photos/${photoId}`, texts);
+export async function savePhotoTexts(photoId: string, edit: FormEdit<PhotoTexts>): Promise<void> {
+  await apiClient.put(`/photos/${photoId}`, edit);
 }
 
 export async function deletePhoto(photoId: string): Promise<void> {

@@ -32,7 +32,10 @@ it('refuses a file that is no photo by its name', async () => {
 it('saves a caption, and a blank credit as null', async () => {
   await storeImage(api.database);
 
-  await api.sendRequest('PUT', '/photos/image-1', { caption: 'The hall', credit: ' ' });
+  await api.sendRequest('PUT', '/photos/image-1', {
+    fields: { caption: 'The hall', credit: ' ' },
+    baseFields: {},
+  });
 
   expect(await listPhotos()).toMatchObject([{ caption: 'The hall', credit: null }]);
 });

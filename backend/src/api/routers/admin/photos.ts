@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTE_SIZE, photoTextsSchema } from '@lookabout/domain';
+import { createFormEditSchema, MAX_PHOTO_BYTE_SIZE, photoTextsSchema } from '@lookabout/domain';
 import { z } from 'zod';
 import {
   idParamsSchema,
@@ -33,7 +33,7 @@ export const photosRouter: Router = (app, { database }) => {
 
   app.put(
     '/admin/api/photos/:id',
-    { schema: { params: idParamsSchema, body: photoTextsSchema } },
+    { schema: { params: idParamsSchema, body: createFormEditSchema(photoTextsSchema) } },
     ({ params, body }) => updatePlaceImage(database, params.id, body),
   );
 
