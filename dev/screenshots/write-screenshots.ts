@@ -6,12 +6,11 @@ import type { Browser } from 'playwright-core';
 import { launchChromium } from '../browser/chromium';
 import { createPhone, VIEWPORTS, type PhoneOptions } from '../browser/phone';
 import { takeStableScreenshot } from '../browser/stable-screenshot';
-import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from '../paths';
+import { ROOT_DIRECTORY, SCREENSHOT_DIRECTORY } from '../paths';
 import { startPreviewEnvironment, type PreviewUrls } from '../servers/preview-environment';
 import { capturePage, type PageScenario, type PageVariant } from './page-scenario';
 import type { Scenario } from './scenario';
 
-const SCREENSHOT_DIRECTORY = join(OUTPUT_DIRECTORY, 'screenshots');
 const CONCURRENT_PAGE_COUNT = 2;
 
 /** One launch of the app. The theme can change while it runs, so it yields several files. */
