@@ -3,6 +3,7 @@ import { saveTown } from '@lookabout/backend/src/services/town-settings';
 import { createTestDatabase } from '@lookabout/backend/test/test-database';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { seedSampleTown } from '../sample-town/seed-sample-town';
+import { TEST_LOGIN } from '../test-login';
 import { prepareDatabase } from './development-database';
 
 vi.mock('../sample-town/seed-sample-town', () => ({ seedSampleTown: vi.fn() }));
@@ -25,6 +26,20 @@ describe('prepareDatabase', () => {
     await prepareDatabase(await createDatabaseWithTown({ name: 'Withenford' }));
 
     expect(seedSampleTown).toHaveBeenCalledOnce();
+  });
+
+  it('adds the test login to the sample town', async () => {
+    const { loginText } = await prepareDatabase(
+      await createDatabaseWithTown({ name: 'Withenford' }),
+    );
+
+    expect(loginText).toContain(TEST_LOGIN.email);
+  });
+
+  it('adds no login to an imported town', async () => {
+    const { loginText } = await prepareDatabase(await createDatabaseWithTown({ name: 'Monaco' }));
+
+    expect(loginText).toContain('nobody yet');
   });
 
   it.each([

@@ -16,12 +16,6 @@ async function createDatabase(databaseUrl: string): Promise<void> {
   await pool.query(`create database ${escapeIdentifier(databaseName)}`).finally(() => pool.end());
 }
 
-/** `seedSampleTown` names the operator last, and a second run completes an interrupted one. */
-async function needsSampleTown(database: Database): Promise<boolean> {
-  const town = await findTown(database);
-  return town === null || (town.name === SAMPLE_TOWN.name && town.operatorName === '');
-}
-
 /** Creates and migrates the database of `databaseUrl`, and adds the test login and the sample town where needed. */
 export async function prepareDatabase(databaseUrl: string): Promise<{ loginText: string }> {
   const database = connectDatabase(databaseUrl);
@@ -32,8 +26,12 @@ export async function prepareDatabase(databaseUrl: string): Promise<{ loginText:
       return createDatabase(databaseUrl);
     });
     await migrateDatabase(database);
-    await ensureTestLogin(database);
-    if (await needsSampleTown(database)) {
+    const town = await findTown(database);
+    const isSampleDatabase = town === null || town.name === SAMPLE_TOWN.name;
+    // A real town must not get the public password.
+    if (isSampleDatabase) await ensureTestLogin(database);
+    // `seedSampleTown` names the operator last, and a second run completes an interrupted one.
+    if (isSampleDatabase && !town?.operatorName) {
       console.log(`Building the sample town, ${SAMPLE_TOWN.name}…`);
       await seedSampleTown(database);
     }
