@@ -1,7 +1,9 @@
 import { useForm, type FormErrors, type UseFormReturnType } from '@mantine/form';
+import { randomId } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { zod4Resolver } from 'mantine-form-zod-resolver';
+import { useState } from 'react';
 import type { z } from 'zod';
 import { getErrorField } from '@/services/api-client';
 import { useUnsavedChanges } from './use-unsaved-changes';
@@ -34,7 +36,10 @@ export function useApiForm<Values extends object, Input, Result>({
   saveInput,
   onSaved,
 }: ApiFormOptions<Values, Input, Result>): ApiForm<Values> {
+  // `getInputNode` searches the whole page, where several forms can have the same field.
+  const [name] = useState(randomId);
   const form = useForm<Values>({
+    name,
     initialValues,
     validate: zod4Resolver(schema) as (values: Values) => FormErrors,
     enhanceGetInputProps: ({ inputProps }) => (inputProps.value === null ? { value: '' } : {}),

@@ -23,15 +23,22 @@ export function useEditForm<Fields extends TextFields, Result>({
   const baseFieldsRef = useRef<TextFields>(
     Object.fromEntries(Object.keys(schema.shape).map((field) => [field, storedRecord[field]])),
   );
+  const conflictFieldsRef = useRef(new Set<string>());
 
   const saveFields = async (fields: Fields): Promise<Result> => {
+    // Without its base value, a changed field replaces the newer value that the form has reported.
+    const baseFields = { ...baseFieldsRef.current };
+    for (const field of conflictFieldsRef.current) {
+      if (fields[field] !== baseFields[field]) delete baseFields[field];
+    }
     try {
-      const result = await saveEdit({ fields, baseFields: baseFieldsRef.current });
+      const result = await saveEdit({ fields, baseFields });
       baseFieldsRef.current = fields;
+      conflictFieldsRef.current.clear();
       return result;
     } catch (error) {
       const field = getErrorField(error);
-      if (field && hasStatus(error, HttpStatusCode.Conflict)) delete baseFieldsRef.current[field];
+      if (field && hasStatus(error, HttpStatusCode.Conflict)) conflictFieldsRef.current.add(field);
       throw error;
     }
   };

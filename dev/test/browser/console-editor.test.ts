@@ -30,6 +30,12 @@ function openCafeEditor() {
   });
 }
 
+async function storeCafeWithPhotos(database: Database) {
+  await storePlaces(database, CAFE);
+  await storeImage(database, { id: 'front', placeId: 'linden', sortOrder: 0 });
+  await storeImage(database, { id: 'terrace', placeId: 'linden', sortOrder: 1 });
+}
+
 it('publishes new hours and a photo to the web page, the GeoJSON and the app', async () => {
   const { page, backend, fetchJson } = await openCafeEditor();
   const phone = await openPhone({ apiUrl: backend.url });
@@ -63,11 +69,7 @@ it('publishes new hours and a photo to the web page, the GeoJSON and the app', a
 });
 
 it('makes a dragged photo the cover', async () => {
-  const { page, fetchJson } = await openConsole('/places/edit/linden', async (database) => {
-    await storePlaces(database, CAFE);
-    await storeImage(database, { id: 'front', placeId: 'linden', sortOrder: 0 });
-    await storeImage(database, { id: 'terrace', placeId: 'linden', sortOrder: 1 });
-  });
+  const { page, fetchJson } = await openConsole('/places/edit/linden', storeCafeWithPhotos);
   const saveResponse = page.waitForResponse('**/photo-order');
 
   await page.getByLabel('Drag photo 2').press('Space');
@@ -94,23 +96,38 @@ it('replaces a newer edit of the town only after showing it', async () => {
   expect((await fetchJson('/content')).town.name).toBe('Newford');
 });
 
-it('replaces a newer caption only after showing it', async () => {
-  const { page, backend, fetchJson } = await openConsole(
-    '/places/edit/linden',
-    async (database) => {
-      await storePlaces(database, CAFE);
-      await storeImage(database, { placeId: 'linden' });
-    },
-  );
-  await fillField(page, 'Caption', 'The terrace');
+/** Saves a caption for the second photo after someone else has saved "The garden". */
+async function openCaptionConflict() {
+  const editor = await openConsole('/places/edit/linden', storeCafeWithPhotos);
+  const { page, backend } = editor;
+  await page.getByLabel('Caption').last().fill('The terrace');
   await backend.database.$client.query("update place_images set caption = 'The garden'");
-
   await page.keyboard.press('Enter');
   await waitForText(page, 'Someone else changed this to “The garden”');
+  return editor;
+}
+
+it('replaces a newer caption with the second save', async () => {
+  const { page, fetchJson } = await openCaptionConflict();
+
   await page.keyboard.press('Enter');
   await waitForText(page, 'Caption and credit are saved.');
 
-  expect((await fetchJson('/content')).images[0].caption).toBe('The terrace');
+  expect((await fetchJson('/content')).images[1].caption).toBe('The terrace');
+});
+
+it('keeps a newer caption after the conflicting edit is reverted', async () => {
+  const { page, fetchJson } = await openCaptionConflict();
+
+  await page.getByLabel('Caption').last().clear();
+  await page.getByLabel('Credit').last().fill('Ada');
+  await page.keyboard.press('Enter');
+  await waitForText(page, 'Caption and credit are saved.');
+
+  expect((await fetchJson('/content')).images[1]).toMatchObject({
+    caption: 'The garden',
+    credit: 'Ada',
+  });
 });
 
 it('shows a newer edit by someone else, and saves both edits', async () => {
