@@ -30,6 +30,15 @@ export async function sendMessage(phone: Phone, text: string): Promise<void> {
   await page.getByRole('button', { name: t('feedback.send'), exact: true }).click();
 }
 
+export async function swipeRow({ page }: Phone, name: string): Promise<void> {
+  const row = page.getByRole('button', { name });
+  await row.dragTo(row, {
+    sourcePosition: { x: 250, y: 30 },
+    targetPosition: { x: 120, y: 30 },
+    steps: 10,
+  });
+}
+
 /** Scrolls the view in the middle of the screen. */
 export async function scrollDown({ page }: Phone, distance: number): Promise<void> {
   await page.locator('body').hover();

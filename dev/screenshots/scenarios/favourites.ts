@@ -1,5 +1,5 @@
 import type { Phone } from '../../browser/phone';
-import { openPlace, pressButton } from '../../browser/phone-actions';
+import { openPlace, pressButton, swipeRow } from '../../browser/phone-actions';
 import type { Scenario } from '../scenario';
 
 async function typeNote(phone: Phone): Promise<void> {
@@ -12,15 +12,6 @@ async function saveNote(phone: Phone): Promise<void> {
   await typeNote(phone);
   await pressButton(phone, phone.t('favourites.note.save'));
   await phone.page.getByRole('button', { name: phone.t('favourites.note.edit') }).waitFor();
-}
-
-async function swipeRow({ page }: Phone, name: string): Promise<void> {
-  const row = page.getByRole('button', { name });
-  await row.dragTo(row, {
-    sourcePosition: { x: 250, y: 30 },
-    targetPosition: { x: 120, y: 30 },
-    steps: 10,
-  });
 }
 
 export const scenarios: Scenario[] = [

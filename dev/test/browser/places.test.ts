@@ -2,7 +2,7 @@ import { THEME_NAMES } from '@lookabout/domain';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { findSeriousViolations } from '../../browser/accessibility';
-import { openPlace, pressChip } from '../../browser/phone-actions';
+import { openPlace, pressButton, pressChip, swipeRow } from '../../browser/phone-actions';
 import { VIEWPORTS } from '../../browser/phone';
 import { openPhone } from '../browser-fixtures';
 
@@ -34,6 +34,21 @@ it('shows the next photo after a swipe across the gallery', async () => {
   await swipeGalleryLeft(phone.page);
 
   await expect.poll(() => phone.page.getByLabel('Photos').innerText()).toContain('2 / 4');
+});
+
+it('removes a favourite with the button that a swipe reveals', async () => {
+  const phone = await openPhone();
+  await openPlace(phone, 'Withenford Castle');
+  await pressButton(phone, 'Add to favourites');
+  await pressButton(phone, 'Back');
+  await phone.openTab('Favourites');
+
+  await swipeRow(phone, 'Withenford Castle');
+  await phone.page.getByText('Remove', { exact: true }).click();
+
+  await expect
+    .poll(() => phone.page.getByText('Tap the star on a place to save it').count())
+    .toBe(1);
 });
 
 it('scrolls a chip that was selected on another tab into view', async () => {
