@@ -83,13 +83,13 @@ export const LIGHTS = {
 const SURFACE_COLOR_PATTERN = /#[\da-f]{6}\b/gi;
 
 /** Returns `color` in `rgb()` notation, which `applyLight` leaves unchanged. */
-export function fixColor(color: string): string {
+export function formatRgbColor(color: string): string {
   return Color(color).rgb().string();
 }
 
 function getLitColor(surfaceColor: string, light: Light, hazeRatio: number): string {
   const isLamp = surfaceColor === COLORS.litGlass || surfaceColor === COLORS.lampHalo;
-  if (isLamp && light.areLampsOn) return fixColor(COLORS.lampHalo);
+  if (isLamp && light.areLampsOn) return formatRgbColor(COLORS.lampHalo);
   if (surfaceColor === COLORS.lampHalo) return 'transparent';
 
   const seasonalColor = light.foliage[FOLIAGE_COLORS.indexOf(surfaceColor)] ?? surfaceColor;
@@ -98,7 +98,7 @@ function getLitColor(surfaceColor: string, light: Light, hazeRatio: number): str
   const channels = Color(seasonalColor)
     .array()
     .map((value, index) => black[index] + ((white[index] - black[index]) * value) / 255);
-  return fixColor(Color(channels).mix(Color(light.haze), hazeRatio).hex());
+  return formatRgbColor(Color(channels).mix(Color(light.haze), hazeRatio).hex());
 }
 
 /**

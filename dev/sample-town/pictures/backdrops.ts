@@ -1,4 +1,4 @@
-import { applyLight, fixColor, type Light } from '../drawing/light';
+import { applyLight, formatRgbColor, type Light } from '../drawing/light';
 import { COLORS, HIGHLIGHT, SHADOW } from '../drawing/palette';
 import { drawBough, drawPoplar, drawThicket } from '../drawing/parts/plants';
 import { drawBirds, drawCloud } from '../drawing/parts/sky';
@@ -30,7 +30,7 @@ export function getBandPath(topY: number, bottomY: number): string {
 }
 
 function drawSun(x: number, y: number): Markup {
-  const color = fixColor('#fff3c9');
+  const color = formatRgbColor('#fff3c9');
   return [
     drawGlow(x, y, 380, color),
     [150, 100].map((radius) => drawCircle(x, y, radius, '#fff3c922')),
@@ -39,7 +39,7 @@ function drawSun(x: number, y: number): Markup {
 }
 
 function drawNightSky(horizonY: number, random: Random): Markup {
-  const color = fixColor('#fdf4d6');
+  const color = formatRgbColor('#fdf4d6');
   return [
     drawSeries(110, () =>
       drawCircle(
@@ -49,7 +49,7 @@ function drawNightSky(horizonY: number, random: Random): Markup {
         color,
       ),
     ),
-    drawGlow(270, 140, 190, fixColor('#8fa9e8')),
+    drawGlow(270, 140, 190, formatRgbColor('#8fa9e8')),
     drawCircle(270, 140, 46, color),
     [
       [256, 126, 10],
@@ -73,7 +73,7 @@ export function drawSky(
     [1120, 0.66, 0.7],
   ];
   return [
-    drawGradient(getBandPath(0, horizonY), light.sky.map(fixColor)),
+    drawGradient(getBandPath(0, horizonY), light.sky.map(formatRgbColor)),
     light.celestialBody === 'sun' ? drawSun(...sunPosition) : [],
     light.celestialBody === 'moon' ? drawNightSky(horizonY, random) : [],
     clouds.map(([x, heightRatio, scale], index) =>
@@ -154,7 +154,7 @@ export function drawWaterfront(
   random: Random,
 ): Markup {
   const waterPath = getBandPath(waterY, PICTURE_HEIGHT);
-  const [farColor, nearColor] = light.water.map(fixColor);
+  const [farColor, nearColor] = light.water.map(formatRgbColor);
   const ripples = drawSeries(190, () => {
     const nearness = random.getNumber(0.02, 1);
     const color = random.getBoolean(nearness * 0.8) ? nearColor : farColor;

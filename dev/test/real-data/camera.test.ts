@@ -8,7 +8,7 @@ import {
 import { buildMetrics, buildPose } from '@lookabout/frontend/test/overlay-builders';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { computeCameraPose } from '@/features/camera/orientation';
-import { layoutMarkers } from '@/features/camera/services/layout-markers';
+import { layOutMarkers } from '@/features/camera/services/layout-markers';
 import { HEIDELBERG_MARKTPLATZ, loadHeidelbergCatalog } from '../../benchmarks/heidelberg-catalog';
 import { getSampleDataPath, HAS_SAMPLE_DATA } from '../../sample-data';
 
@@ -31,7 +31,7 @@ describe.skipIf(!HAS_SAMPLE_DATA)("a full turn at Heidelberg's Marktplatz, radiu
   beforeAll(async () => {
     const { places } = await loadHeidelbergCatalog();
     const metrics = buildMetrics();
-    const markers = layoutMarkers(places, HEIDELBERG_MARKTPLATZ, 3000, metrics);
+    const markers = layOutMarkers(places, HEIDELBERG_MARKTPLATZ, 3000, metrics);
     boxesByHeading = Array.from({ length: 360 }, (_, headingDeg) =>
       listMarkerBoxes(markers, buildPose({ headingDeg }), metrics),
     );

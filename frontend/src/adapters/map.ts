@@ -31,7 +31,7 @@ interface MarkerCaption extends MapSize {
 
 export interface MapMarker {
   id: string;
-  /** Must change with the look of `content` and `caption`, which the Google map draws only once. */
+  /** Must change with the appearance of `content` and `caption`, which the Google map draws only once. */
   contentKey?: string;
   coordinate: Coordinate;
   /** Edge length of the square, centred on `coordinate`, that holds `content` and takes presses. */

@@ -1,4 +1,4 @@
-import { fixColor, type Light } from '../light';
+import { formatRgbColor, type Light } from '../light';
 import { COLORS, SOFT_SHADOW } from '../palette';
 import { drawAt, drawClipped, drawLine, drawPath, drawScaled, type Markup } from '../svg';
 
@@ -9,7 +9,7 @@ const CLOUD_PATHS = [
 ];
 
 export function drawCloud(light: Light, variant: number): Markup {
-  const [litColor, shadedColor] = light.cloud.map(fixColor);
+  const [litColor, shadedColor] = light.cloud.map(formatRgbColor);
   const path = CLOUD_PATHS[variant % CLOUD_PATHS.length];
   return [
     drawPath(path, litColor),

@@ -1,4 +1,4 @@
-import { applyLight, applySubjectLight, fixColor, type Light } from '../../drawing/light';
+import { applyLight, applySubjectLight, formatRgbColor, type Light } from '../../drawing/light';
 import { COLORS, SOFT_SHADOW } from '../../drawing/palette';
 import { drawChurch } from '../../drawing/parts/churches';
 import { drawPeople } from '../../drawing/parts/figures';
@@ -141,7 +141,7 @@ export const drawValley: Scene = (light, random) => [
   drawFields(light, random),
   drawGradient(
     'M1200 600C1000 620 1080 680 820 700S300 690 0 770v70C300 740 640 790 880 745S1040 640 1200 616z',
-    [fixColor(light.water[0]), fixColor(light.sky[1])],
+    [formatRgbColor(light.water[0]), formatRgbColor(light.sky[1])],
   ),
   applyLight(light, 0.14, [
     drawPath('M480 650q90-30 130-100h230q50 70 140 100z', COLORS.darkGrass),

@@ -1,4 +1,4 @@
-import { applyLight, applySubjectLight, fixColor, type Light } from '../../drawing/light';
+import { applyLight, applySubjectLight, formatRgbColor, type Light } from '../../drawing/light';
 import { COLORS, shadeColor } from '../../drawing/palette';
 import { drawChurch, drawSteeple } from '../../drawing/parts/churches';
 import { drawPeople, drawSwan } from '../../drawing/parts/figures';
@@ -64,7 +64,7 @@ export const drawOldBridge: Scene = (light, random) => [
     650,
     [
       drawAt(0, -20, 1, drawSkyline(light, random)),
-      drawPath(getBandPath(-26, 0), fixColor(light.water[0])),
+      drawPath(getBandPath(-26, 0), formatRgbColor(light.water[0])),
       drawAt(600, 0, 0.94, applySubjectLight(light, drawStoneBridge(random))),
     ],
     random,
@@ -116,7 +116,7 @@ export const drawJubileeBridge: Scene = (light, random) => [
     630,
     [
       drawTreeLine(light, -20, random),
-      drawPath(getBandPath(-24, 0), fixColor(light.water[0])),
+      drawPath(getBandPath(-24, 0), formatRgbColor(light.water[0])),
       drawAt(600, 0, 1.08, applySubjectLight(light, drawIronBridge(random))),
       [-20, 1110].map((x) => drawAt(x, 0, 1.2, drawThicket(130, random))),
     ],

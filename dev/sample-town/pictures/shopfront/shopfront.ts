@@ -1,4 +1,10 @@
-import { applyLight, applySubjectLight, fixColor, LIGHTS, type Light } from '../../drawing/light';
+import {
+  applyLight,
+  applySubjectLight,
+  formatRgbColor,
+  LIGHTS,
+  type Light,
+} from '../../drawing/light';
 import {
   COLORS,
   HIGHLIGHT,
@@ -198,7 +204,7 @@ export function drawShopfront(shop: Shop, light: Light, random: Random): Markup 
       drawRect(-600, 0, PICTURE_WIDTH, 14, SOFT_SHADOW),
       applySubjectLight(light, [
         drawWoodwork(shop.paint),
-        drawAt(0, -500, 1, drawLettering(shop.name, 650, fixColor(shop.paint.lettering))),
+        drawAt(0, -500, 1, drawLettering(shop.name, 650, formatRgbColor(shop.paint.lettering))),
         drawAt(255 * (doorSide - 1), 0, 1, drawDoor(shop)),
         drawAt(-100 * doorSide, 0, 1, drawDisplayWindow(shop, random)),
         drawAt(-452 * doorSide, -420, 1, drawHangingSign(shop)),

@@ -260,7 +260,7 @@ describe('radius', () => {
     expect(queryMarker()).toBeNull();
   });
 
-  it('survives a relaunch', async () => {
+  it('persists across a relaunch', async () => {
     const app = await renderCamera();
     await moveSlider(400.00003);
 

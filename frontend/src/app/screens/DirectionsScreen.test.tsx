@@ -36,7 +36,7 @@ describe('kinds of route', () => {
 });
 
 describe('"Follow streets"', () => {
-  it('is remembered for the next trip', async () => {
+  it('persists for the next trip', async () => {
     await openDirections({ connection: 'offline', hasGraph: true });
     await pressControl('Follow streets', 'switch');
 

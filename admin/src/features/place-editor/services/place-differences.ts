@@ -14,7 +14,7 @@ export interface PlaceVersions {
   remote: PlaceInput;
 }
 
-/** One thing that the remote edit changed. */
+/** One field or field group that the remote edit changed. */
 export interface PlaceDifference {
   label: string;
   remoteFields: Partial<PlaceInput>;

@@ -7,7 +7,7 @@ import {
   ApproximatePositionPill,
   LocationBanner,
   useHighAccuracyLocation,
-  useSteadyPosition,
+  useFilteredPosition,
 } from '@/features/location';
 import {
   clearFilters,
@@ -43,7 +43,7 @@ function useCanSelectSights(): boolean {
 export function LiveOverlay(): ReactElement {
   useHighAccuracyLocation();
   const pose = useCameraPose();
-  const origin = useSteadyPosition();
+  const origin = useFilteredPosition();
   const { places } = useFilteredPlaces();
   const radiusM = useSettings((settings) => settings.radiusM);
   const canSelectSights = useCanSelectSights();

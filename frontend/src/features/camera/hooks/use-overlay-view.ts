@@ -1,7 +1,7 @@
 import type { Coordinate } from '@lookabout/domain';
 import { useMemo } from 'react';
 import type { CatalogPlace } from '@/features/places';
-import { layoutMarkers } from '../services/layout-markers';
+import { layOutMarkers } from '../services/layout-markers';
 import type { OverlayMetrics } from '../services/overlay-geometry';
 import { createViewSelector } from '../services/select-view';
 import type { Marker, OverlayView, SharedPose } from '../types';
@@ -21,7 +21,7 @@ export function useOverlayView(
   { rowCount, labelSpacingDeg }: OverlayMetrics,
 ): { markers: Marker[]; view: OverlayView } {
   const markers = useMemo(
-    () => (origin ? layoutMarkers(places, origin, radiusM, { rowCount, labelSpacingDeg }) : []),
+    () => (origin ? layOutMarkers(places, origin, radiusM, { rowCount, labelSpacingDeg }) : []),
     [places, origin, radiusM, rowCount, labelSpacingDeg],
   );
   const selectView = useMemo(() => createViewSelector(markers), [markers]);

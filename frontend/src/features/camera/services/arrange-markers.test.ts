@@ -9,7 +9,7 @@ import {
   toCatalogPlace,
 } from '../../../../test/overlay-builders';
 import { listGroups } from './arrange-markers';
-import { layoutMarkers } from './layout-markers';
+import { layOutMarkers } from './layout-markers';
 
 describe('listGroups', () => {
   function listGroupBearings(...bearingsDeg: number[]) {
@@ -53,7 +53,7 @@ describe('for any places, pose and screen', () => {
       const places = offsets.map((offset, index) =>
         toCatalogPlace(buildNearbyPlace(`place-${index}`, offset)),
       );
-      const markers = layoutMarkers(places, TOWN_CENTER, 1000, metrics);
+      const markers = layOutMarkers(places, TOWN_CENTER, 1000, metrics);
       const pose = buildPose({ headingDeg, pitchDeg });
       const boxes = listMarkerBoxes(
         markers,

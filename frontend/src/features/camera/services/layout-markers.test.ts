@@ -1,12 +1,12 @@
 import type { Place } from '@lookabout/domain';
 import { buildNearbyPlace, TOWN_CENTER } from '@lookabout/domain/test';
 import { toCatalogPlace } from '../../../../test/overlay-builders';
-import { layoutMarkers } from './layout-markers';
+import { layOutMarkers } from './layout-markers';
 
 const ROW_LIMITS = { rowCount: 2, labelSpacingDeg: 30 };
 
 function listRows(places: Place[]) {
-  const markers = layoutMarkers(places.map(toCatalogPlace), TOWN_CENTER, 1000, ROW_LIMITS);
+  const markers = layOutMarkers(places.map(toCatalogPlace), TOWN_CENTER, 1000, ROW_LIMITS);
   return markers.map(({ place, row }) => `${place.id}: ${row}`);
 }
 

@@ -39,7 +39,7 @@ function createRowAllocator({
  * Returns the places within `radiusM`, nearest first. Rows are assigned around the full circle, so
  * they do not depend on the heading.
  */
-export function layoutMarkers(
+export function layOutMarkers(
   places: CatalogPlace[],
   origin: Coordinate,
   radiusM: number,

@@ -1,7 +1,7 @@
 import type { LocationAdapter } from '@/adapters/location';
 import { useLocationStore } from '../store';
 
-/** Reads permission and service state, and forgets the position when either is off. */
+/** Reads permission and service state, and clears `fix` when either is off. */
 export async function refreshLocationAccess(location: LocationAdapter): Promise<void> {
   const [permission, hasServicesEnabled] = await Promise.all([
     location.getPermission(),

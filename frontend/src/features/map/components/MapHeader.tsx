@@ -24,7 +24,7 @@ interface MapHeaderProps {
   onChangeHeight: (height: number) => void;
 }
 
-/** Search, filter and status, floating over the map. Banners and matches give way to the card. */
+/** Search, filter and status, floating over the map. An open card hides banners and matches. */
 export function MapHeader({
   search,
   selectionControl: { selection, selectPlace, clearSelection },

@@ -17,7 +17,7 @@ import { MapControls } from './MapControls';
 import { StatusBarBackdrop } from './StatusBarBackdrop';
 import { ZoomButtons } from './ZoomButtons';
 
-/** With less uncovered height than this, the zoom buttons give way. */
+/** With less uncovered height than this, the zoom buttons are hidden. */
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 260;
 
 interface TownMapProps extends Pick<MapProps, 'markers' | 'onPress' | 'onLongPress'> {

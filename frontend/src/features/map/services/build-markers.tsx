@@ -5,7 +5,7 @@ import type { CatalogPlace } from '@/features/places';
 import { ClusterBubble } from '../components/markers/ClusterBubble';
 import { PinCaption } from '../components/markers/PinCaption';
 import { PlacePin } from '../components/markers/PlacePin';
-import { DROPPED_PIN_LOOK, MARKER_Z_INDEXES } from '../constants';
+import { DROPPED_PIN_APPEARANCE, MARKER_Z_INDEXES } from '../constants';
 import { CAPTION_OFFSET, estimateCaptionSize, splitCaptionLines } from './captions';
 import type { Cluster } from './clustering';
 import { isShownAsPin } from './place-ranking';
@@ -24,7 +24,9 @@ export function buildPlaceMarker(
     id,
     contentKey: [category.icon, category.color, isSelected, otherPlaceCount].join('/'),
     coordinate: place,
-    content: <PlacePin look={category} isSelected={isSelected} otherPlaceCount={otherPlaceCount} />,
+    content: (
+      <PlacePin appearance={category} isSelected={isSelected} otherPlaceCount={otherPlaceCount} />
+    ),
     label: title,
   };
 }
@@ -74,6 +76,6 @@ export function buildDroppedPinMarker(coordinate: Coordinate): MapMarker {
     ...SELECTED_LAYOUT,
     id: 'dropped-pin',
     coordinate,
-    content: <PlacePin look={DROPPED_PIN_LOOK} isSelected otherPlaceCount={0} />,
+    content: <PlacePin appearance={DROPPED_PIN_APPEARANCE} isSelected otherPlaceCount={0} />,
   };
 }

@@ -6,15 +6,15 @@ import { SHAPE } from '@/constants/theme';
 
 const GLYPH_SCALE = 0.68;
 
-type CategoryLook = Pick<CategoryNode, 'icon' | 'color'>;
+type CategoryAppearance = Pick<CategoryNode, 'icon' | 'color'>;
 
 interface CategoryGlyphProps {
-  category: CategoryLook;
+  category: CategoryAppearance;
   size: number;
   style?: StyleProp<TextStyle>;
 }
 
-export function getCategoryIconName({ icon }: CategoryLook): IconName {
+export function getCategoryIconName({ icon }: CategoryAppearance): IconName {
   return isIconName(icon) ? icon : FALLBACK_CATEGORY_ICON;
 }
 
@@ -23,7 +23,7 @@ export function CategoryGlyph({ category, size, style }: CategoryGlyphProps): Re
 }
 
 interface CategoryIconProps {
-  category: CategoryLook;
+  category: CategoryAppearance;
   size: number;
   style?: StyleProp<ViewStyle>;
 }

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { CONTROL_HEIGHT, MAX_COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import { CategoryIcon } from '@/features/places';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { DROPPED_PIN_LOOK } from '../../constants';
+import { DROPPED_PIN_APPEARANCE } from '../../constants';
 
 export function DroppedPinCard({ coordinate }: { coordinate: Coordinate }): ReactElement {
   const navigation = useAppNavigation();
@@ -15,7 +15,7 @@ export function DroppedPinCard({ coordinate }: { coordinate: Coordinate }): Reac
   return (
     <>
       <View style={styles.row}>
-        <CategoryIcon category={DROPPED_PIN_LOOK} size={CONTROL_HEIGHT} />
+        <CategoryIcon category={DROPPED_PIN_APPEARANCE} size={CONTROL_HEIGHT} />
         <View style={styles.texts}>
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('map.droppedPin')}

@@ -9,19 +9,19 @@ import { createStylesHook } from '@/hooks/create-styles-hook';
 const ICON_SIZES = { idle: 30, selected: 44 };
 
 interface PlacePinProps {
-  look: Pick<CategoryNode, 'icon' | 'color'>;
+  appearance: Pick<CategoryNode, 'icon' | 'color'>;
   isSelected: boolean;
   /** Number of further places that this pin stands for. */
   otherPlaceCount: number;
 }
 
 /** The badge takes the upper right corner of the marker's square. */
-export function PlacePin({ look, isSelected, otherPlaceCount }: PlacePinProps): ReactElement {
+export function PlacePin({ appearance, isSelected, otherPlaceCount }: PlacePinProps): ReactElement {
   const styles = useStyles();
   return (
     <>
       <CategoryIcon
-        category={look}
+        category={appearance}
         size={isSelected ? ICON_SIZES.selected : ICON_SIZES.idle}
         style={isSelected ? styles.selectedPin : styles.pin}
       />

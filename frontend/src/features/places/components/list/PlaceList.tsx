@@ -14,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { SearchField } from '@/components/SearchField';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { LocationBanner, useSteadyPosition } from '@/features/location';
+import { LocationBanner, useFilteredPosition } from '@/features/location';
 import { useSettings } from '@/features/settings';
 import { useCatalog } from '../../catalog-context';
 import { usePlaceSearch } from '../../hooks/use-place-search';
@@ -51,7 +51,7 @@ export function PlaceList({
   const query = useDeferredValue(typedQuery).trim();
   const { places, unknownHoursCount, suggestions } = usePlaceSearch(query, filter);
   const rootCategories = useCatalog().categoryTree.roots;
-  const position = useSteadyPosition();
+  const position = useFilteredPosition();
   const sort = useSettings((settings) => settings.sort);
 
   const isOverview = query === '' && filter.categoryIds.length === 0 && !filter.isOpenNowOnly;

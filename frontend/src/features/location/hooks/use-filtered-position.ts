@@ -5,7 +5,7 @@ import { useUserPosition } from './use-user-position';
 const MIN_DISPLACEMENT_M = 3;
 
 /** The user's position without the jitter of a resting phone, which would reorder nearby places. */
-export function useSteadyPosition(): Coordinate | null {
+export function useFilteredPosition(): Coordinate | null {
   const fix = useUserPosition();
   const [position, setPosition] = useState(fix);
   const hasMoved =
