@@ -1,4 +1,4 @@
-import { connectDatabase, type Database } from '@lookabout/backend/src/core/database';
+import { connectDatabase } from '@lookabout/backend/src/core/database';
 import { migrateDatabase } from '@lookabout/backend/src/core/migrations';
 import { findTown } from '@lookabout/backend/src/services/town-settings';
 import { DatabaseError, escapeIdentifier } from 'pg';

@@ -1,8 +1,7 @@
-import type { PermissionResponse } from 'expo';
 import { createPermissionAdapter } from './permission';
 
 function createDeniedPermission({ canAskAgain }) {
-  const getResponse = async () => ({ status: 'denied', canAskAgain }) as PermissionResponse;
+  const getResponse = async () => ({ status: 'denied', canAskAgain }) as const;
   return createPermissionAdapter(getResponse, getResponse);
 }
 

@@ -1,7 +1,6 @@
-import type { PermissionResponse } from 'expo';
-import type { PermissionAdapter } from '../permission';
+import type { PermissionAdapter, PermissionStatus } from '../permission';
 
-type PermissionQuery = () => Promise<PermissionResponse>;
+type PermissionQuery = () => Promise<{ status: PermissionStatus; canAskAgain: boolean }>;
 
 /**
  * Android reports an expired "Only this time" grant as denied. A permission that the system would
