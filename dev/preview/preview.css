@@ -70,8 +70,3 @@ body {
     0 0 0 2px #3a4668,
     10px 10px 0 2px #00000040;
 }
-
-/* A browser scrolls an `overflow: hidden` view to reveal a pin, which displaces the whole map. */
-div:has(> [data-testid='base-map']) {
-  overflow: clip;
-}

@@ -15,11 +15,12 @@ async function getCastleX(page: Page) {
 describe('Map', () => {
   it('moves the pins with a drag', async () => {
     const { page } = await openPhone();
-    await getCastlePin(page).hover();
     const startX = await getCastleX(page);
+    // `hover` would scroll the map's clipped view while a pin is still animated.
+    await page.mouse.move(300, 400);
 
     await page.mouse.down();
-    await page.mouse.move(startX - 100, 300, DRAG_OPTIONS);
+    await page.mouse.move(100, 400, DRAG_OPTIONS);
 
     await expect.poll(() => getCastleX(page)).toBeLessThan(startX - 80);
   });
