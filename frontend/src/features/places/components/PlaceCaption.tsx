@@ -2,9 +2,8 @@ import type { CatalogPlace } from '@lookabout/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 import { useDistanceLabel } from '../hooks/use-distance-label';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /** "Category · distance", or the category alone without a position. */
 export function PlaceCaption({ place }: { place: CatalogPlace }): ReactElement {
@@ -16,7 +15,7 @@ export function PlaceCaption({ place }: { place: CatalogPlace }): ReactElement {
         <>
           {' · '}
           <AppText variant="smallStrong" color="primary">
-            {distanceLabel.replace(' ', NO_BREAK_SPACE)}
+            {preventLineBreaks(distanceLabel)}
           </AppText>
         </>
       )}

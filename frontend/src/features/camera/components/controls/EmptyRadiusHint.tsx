@@ -6,11 +6,10 @@ import { useContent } from '@/features/content';
 import type { CatalogPlace } from '@/features/places';
 import { MAX_RADIUS_M } from '@/features/settings';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 import { RADIUS_STEP_M } from '../../constants';
 import { findNearestPlace } from '../../services/find-nearest-place';
 import { HintCard } from './HintCard';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface EmptyRadiusHintProps {
   origin: Coordinate;
@@ -45,7 +44,7 @@ export function EmptyRadiusHint({
   const nearestDistanceM = computeDistanceM(origin, nearestPlace);
   const requiredRadiusM = Math.ceil(nearestDistanceM / RADIUS_STEP_M) * RADIUS_STEP_M;
   const formatValues = (distanceM: number): { distance: string } => ({
-    distance: formatDistance(distanceM, i18n.language).replace(' ', NO_BREAK_SPACE),
+    distance: preventLineBreaks(formatDistance(distanceM, i18n.language)),
   });
   return (
     <HintCard
