@@ -7,7 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { clamp, useReducedMotion } from 'react-native-reanimated';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
 const SCROLL_THROTTLE_MS = 32;
@@ -28,7 +28,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
       const minOffset = x + width + SCREEN_MARGIN - rowWidth;
       const maxOffset = x - SCREEN_MARGIN;
       scrollViewRef.current?.scrollTo({
-        x: Math.min(Math.max(scrollOffsetRef.current, minOffset), maxOffset),
+        x: clamp(scrollOffsetRef.current, minOffset, maxOffset),
         animated: !isMotionReduced,
       });
     },
