@@ -20,7 +20,7 @@ describe('Map', () => {
     await page.mouse.move(300, 400);
 
     await page.mouse.down();
-    await page.mouse.move(100, 400, DRAG_OPTIONS);
+    await page.mouse.move(176, 400, DRAG_OPTIONS);
 
     await expect.poll(() => getCastleX(page)).toBeLessThan(startX - 80);
   });
