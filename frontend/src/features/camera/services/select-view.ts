@@ -6,7 +6,7 @@ import type { Direction, Marker, OverlayView, Side, ViewPose } from '../types';
 const MIN_RAISED_PITCH_DEG = -60;
 /** The middle third of the picture is "ahead". */
 const MAX_AHEAD_OFFSET_DEG = FIELD_OF_VIEW_DEG / 6;
-/** In a dense town, a smaller turn changes `inViewCount` with each tremor of the hand. */
+/** In a dense town, a lower threshold would let sensor noise change `inViewCount`. */
 const MIN_RECOUNT_TURN_DEG = 2;
 
 function getSide(offsetDeg: number): Side {
